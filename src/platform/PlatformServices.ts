@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface MapViewProps {
@@ -6,13 +6,14 @@ export interface MapViewProps {
   center: { lat: number; lng: number };
   /** Radius of the accuracy circle in meters; null draws no circle. */
   accuracyM: number | null;
-  pinInitials: string;
-  /** `#RRGGBB` color of the pin and the accuracy circle. */
-  pinColor: string;
+  /** Drawn with its bottom center on `center`. */
+  pin: ReactNode;
+  /** `#RRGGBB` color of the accuracy circle. */
+  circleColor: string;
   /** False disables pan and zoom, for a map inside a scrolling screen. */
   isInteractive: boolean;
   /** Each change of this value moves the camera back to `center`. */
-  recenterCount?: number;
+  recenterKey?: number;
   /** Height covered by an overlay; the pin is centered in the area above it. */
   bottomInset?: number;
   accessibilityLabel: string;
@@ -69,8 +70,13 @@ export interface DialogService {
   showMessage(title: string, message?: string): void;
   /** Opens the share sheet. */
   shareText(text: string): Promise<void>;
+}
+
+export interface LinkService {
   /** Opens a `tel:`, `sms:` or `https:` URL; rejects when no app handles it. */
   openUrl(url: string): Promise<void>;
+  /** Reports each incoming link, including the one that launched the app. */
+  addLinkListener(listener: (url: string) => void): () => void;
 }
 
 /** A modal picker: mount it to open it, and unmount it from either callback. */
@@ -93,4 +99,5 @@ export interface PlatformServices {
   secureStorage: SecureStorage;
   notifications: NotificationService;
   dialogs: DialogService;
+  links: LinkService;
 }
