@@ -1,0 +1,119 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, spacing } from '../theme';
+import { Backdrop } from './Backdrop';
+import { usePullToRefresh } from './usePullToRefresh';
+import { useTabBarLayout } from './useTabBarLayout';
+
+interface ScreenProps {
+  /** Stays fixed above the content: a TitleHeader or a BackHeader. */
+  header?: ReactNode;
+  /** Stays fixed under the content and above the keyboard. */
+  footer?: ReactNode;
+  backdrop?: 'plain' | 'washed';
+  /** False gives an unpadded area for a screen that brings its own list or map. */
+  isScrollable?: boolean;
+  /** False lets the content draw under the status bar. */
+  hasTopInset?: boolean;
+  /** Keeps scrolled content clear of the floating tab bar. */
+  hasTabBar?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+  testID?: string;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  backdrop = 'plain',
+  isScrollable = true,
+  hasTopInset = true,
+  hasTabBar = false,
+  onRefresh,
+  contentStyle,
+  scrollRef,
+  testID,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { clearance } = useTabBarLayout();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const bottomPadding = hasTabBar
+    ? clearance
+    : Math.max(insets.bottom, spacing.lg);
+
+  return (
+    <View style={styles.screen} testID={testID}>
+      {backdrop === 'washed' && <Backdrop />}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, hasTopInset && { paddingTop: insets.top }]}
+      >
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              {
+                paddingBottom:
+                  spacing.sm + (footer ? spacing.sm : bottomPadding),
+              },
+              contentStyle,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              backdrop === 'plain' && styles.footerSurface,
+              { paddingBottom: bottomPadding },
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+  },
+  footerSurface: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,64 @@
+import { createContext, useContext, useMemo, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+import {
+  darkBackdrop,
+  darkColors,
+  lightBackdrop,
+  lightColors,
+  type Colors,
+} from './colors';
+
+const LARGE_TEXT_SCALE = 1.3;
+const NARROW_WIDTH = 360;
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+  backdrop: typeof lightBackdrop;
+  /** Multiplier of the type scale, applied in addition to the system's text size. */
+  fontScale: number;
+  /** True when text is large enough that side-by-side content must stack. */
+  isLargeText: boolean;
+  /** True on the smallest phones. */
+  isNarrow: boolean;
+}
+
+function createTheme(
+  isDark: boolean,
+  fontScale: number,
+  isLargeText: boolean,
+  isNarrow: boolean,
+): Theme {
+  return {
+    isDark,
+    colors: isDark ? darkColors : lightColors,
+    backdrop: isDark ? darkBackdrop : lightBackdrop,
+    fontScale,
+    isLargeText,
+    isNarrow,
+  };
+}
+
+const ThemeContext = createContext(createTheme(false, 1, false, false));
+
+interface ThemeProviderProps {
+  fontScale?: number;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ fontScale = 1, children }: ThemeProviderProps) {
+  const isDark = useColorScheme() === 'dark';
+  const dimensions = useWindowDimensions();
+  const isLargeText = fontScale * dimensions.fontScale >= LARGE_TEXT_SCALE;
+  const isNarrow = dimensions.width < NARROW_WIDTH;
+  const theme = useMemo(
+    () => createTheme(isDark, fontScale, isLargeText, isNarrow),
+    [isDark, fontScale, isLargeText, isNarrow],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}

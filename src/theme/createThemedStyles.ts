@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { useTheme, type Theme } from './ThemeProvider';
+
+/** Returns a hook that yields the StyleSheet of the current theme, built once per theme. */
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(buildStyles: (theme: Theme) => Styles): () => Styles {
+  const stylesByTheme = new WeakMap<Theme, Styles>();
+  return function useStyles() {
+    const theme = useTheme();
+    const styles =
+      stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  };
+}

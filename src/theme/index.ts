@@ -1,0 +1,10 @@
+export { avatarColors, gradients, illustrationColors, tones } from './colors';
+export type { ColorName, GradientName, Tone } from './colors';
+export { createThemedStyles } from './createThemedStyles';
+export { radii, shadows, sizes, spacing } from './layout';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { fontFamilies, getMaxScale, getTextStyle } from './typography';
+export type { FontWeight, TextVariant } from './typography';
+export { useAppFonts } from './useAppFonts';
+export { useNavigationTheme } from './useNavigationTheme';
+export { useReducedMotion } from './useReducedMotion';

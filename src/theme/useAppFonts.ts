@@ -1,0 +1,14 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+
+/** Loads the bundled fonts. Also returns true after a failure, so that the app starts with the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+  });
+  return isLoaded || error !== null;
+}
