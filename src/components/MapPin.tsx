@@ -4,10 +4,12 @@ import { createThemedStyles, radii } from '../theme';
 import { getInitials } from '../utils/names';
 import { Text } from './Text';
 
+/** `alert` is for an open alert, `stale` for an old fix. */
+export type MapPinTone = 'normal' | 'alert' | 'stale';
+
 interface MapPinProps {
   name: string;
-  /** `alert` is for an open alert, `stale` for an old fix. */
-  tone?: 'normal' | 'alert' | 'stale';
+  tone?: MapPinTone;
 }
 
 /** The wearer's marker. Its tip, at the bottom center, is the position. */
