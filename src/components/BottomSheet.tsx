@@ -4,7 +4,6 @@ import {
   Easing,
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   View,
 } from 'react-native';
@@ -67,10 +66,9 @@ export function BottomSheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
           style={[styles.scrim, { minHeight: insets.top + spacing.xl }]}
         />
         <Animated.View

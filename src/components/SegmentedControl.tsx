@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const { isNarrow } = useTheme();
   return (
     <View
       role="radiogroup"
@@ -42,7 +43,8 @@ export function SegmentedControl<Value extends string>({
           >
             <View style={[styles.pill, isSelected && styles.selected]}>
               <Text
-                variant="label"
+                variant={isNarrow ? 'captionStrong' : 'label'}
+                maxScale={1.6}
                 align="center"
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
               >
@@ -74,7 +76,7 @@ const useStyles = createThemedStyles(({ colors, isNarrow }) => ({
   pill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: isNarrow ? spacing.xs : spacing.sm + 2,
+    paddingHorizontal: isNarrow ? 2 : spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.input - 2,
   },

@@ -144,7 +144,8 @@ export function WatchIllustration({
             <Stop offset={1} stopColor={palette.caseDark} />
           </LinearGradient>
           <RadialGradient id={`${id}shadow`}>
-            <Stop offset={0.45} stopColor={palette.shadow} stopOpacity={0.3} />
+            <Stop offset={0.35} stopColor={palette.shadow} stopOpacity={0.34} />
+            <Stop offset={0.75} stopColor={palette.shadow} stopOpacity={0.07} />
             <Stop offset={1} stopColor={palette.shadow} stopOpacity={0} />
           </RadialGradient>
         </Defs>
