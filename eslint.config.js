@@ -21,6 +21,10 @@ module.exports = defineConfig([
     },
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       // The TypeScript compiler already checks these, and much faster.

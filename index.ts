@@ -1,4 +1,8 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 import { App } from './src/App';
+import { nativePlatformServices } from './src/platform/nativePlatformServices';
 
-registerRootComponent(App);
+registerRootComponent(() =>
+  createElement(App, { platformServices: nativePlatformServices }),
+);

@@ -1,5 +1,18 @@
-import { Text } from 'react-native';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { AppProviders, type AppProps } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+import { useAppFonts } from './theme';
 
-export function App() {
-  return <Text>Kinbell</Text>;
+// The splash stays until the first screen is ready, with its cached data.
+void preventAutoHideAsync();
+
+export function App(props: AppProps) {
+  const areFontsReady = useAppFonts();
+  return (
+    <AppProviders {...props}>
+      <StatusBar style="auto" />
+      {areFontsReady && <RootNavigator />}
+    </AppProviders>
+  );
 }

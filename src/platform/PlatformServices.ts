@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface MapViewProps {
@@ -73,8 +73,6 @@ export interface DialogService {
 }
 
 export interface LinkService {
-  /** Opens a `tel:`, `sms:` or `https:` URL; rejects when no app handles it. */
-  openUrl(url: string): Promise<void>;
   /** Reports each incoming link, including the one that launched the app. */
   addLinkListener(listener: (url: string) => void): () => void;
 }
@@ -96,6 +94,7 @@ export interface PlatformServices {
   /** Null when the build has no map key. */
   MapView: ComponentType<MapViewProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   secureStorage: SecureStorage;
   notifications: NotificationService;
   dialogs: DialogService;

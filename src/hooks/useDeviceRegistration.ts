@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { usePlatform } from '../contexts/PlatformContext';
+import { useApi } from '../contexts/ServicesContext';
+import type { NotificationPermission } from '../platform/PlatformServices';
+import { useNotificationPermissionQuery } from './useNotificationPermission';
+
+const MAX_RETRY_COUNT = 2;
+
+/**
+ * Reports the push token and the permission after each read of the permission
+ * (launch, foreground, reconnect, prompt) and after each token rotation.
+ */
+export function useDeviceRegistration(): void {
+  const api = useApi();
+  const { notifications } = usePlatform();
+  const { data: permission, dataUpdatedAt } = useNotificationPermissionQuery();
+  const [rotatedToken, setRotatedToken] = useState<string>();
+
+  const { mutate: registerDevice } = useMutation({
+    mutationFn: async ({
+      isGranted,
+      canBypassMute,
+    }: NotificationPermission) => {
+      const token = await notifications.getPushToken().catch(() => undefined);
+      await api.put('/me/device', {
+        body: {
+          pushToken: token?.value,
+          platform:
+            token?.platform ?? (Platform.OS === 'ios' ? 'ios' : 'android'),
+          notificationsEnabled: isGranted,
+          canBypassMute,
+        },
+      });
+    },
+    retry: MAX_RETRY_COUNT,
+    // Reports run in order, so an older permission cannot overwrite a newer one.
+    scope: { id: 'device' },
+  });
+
+  // Fetching a token fires this listener too; an unchanged value causes no render.
+  useEffect(
+    () =>
+      notifications.addPushTokenListener(token => setRotatedToken(token.value)),
+    [notifications],
+  );
+
+  useEffect(() => {
+    if (permission) {
+      registerDevice(permission);
+    }
+  }, [registerDevice, permission, dataUpdatedAt, rotatedToken]);
+}

@@ -1,0 +1,50 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import type { ApiClient } from './api/apiClient';
+import { API_URL } from './config';
+
+const PROBE_INTERVAL_MS = 3_000;
+
+/**
+ * Feeds React Query's online and focus state, and returns the stop function.
+ * The HTTP client marks the app online on every response and offline on every
+ * transport failure; this adds the phone's network state, and probes the
+ * server while offline.
+ */
+export function startConnectivityMonitor(api: ApiClient): () => void {
+  let hasNetwork = true;
+
+  const probeServer = () => {
+    if (hasNetwork && !onlineManager.isOnline() && focusManager.isFocused()) {
+      // The HTTP client records the outcome.
+      api.get('/readyz').catch(() => undefined);
+    }
+  };
+
+  // Without this, iOS probes a Google address every minute.
+  NetInfo.configure({
+    reachabilityUrl: `${API_URL}/healthz`,
+    reachabilityTest: async response => response.ok,
+  });
+  const unsubscribeFromNetwork = NetInfo.addEventListener(state => {
+    hasNetwork = state.isConnected !== false;
+    if (hasNetwork) {
+      probeServer();
+    } else {
+      onlineManager.setOnline(false);
+    }
+  });
+  const appStateSubscription = AppState.addEventListener('change', state => {
+    // iOS reports `inactive` under system dialogs, where timers still run.
+    focusManager.setFocused(state !== 'background');
+    probeServer();
+  });
+  const probeTimer = setInterval(probeServer, PROBE_INTERVAL_MS);
+
+  return () => {
+    clearInterval(probeTimer);
+    appStateSubscription.remove();
+    unsubscribeFromNetwork();
+  };
+}
