@@ -3,7 +3,10 @@ const createProject = platform => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.ts?(x)'],
-  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/dev/testing/setupJest.ts',
+    '<rootDir>/dev/testing/setupQueries.ts',
+  ],
   clearMocks: true,
 });
 

@@ -10,3 +10,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// The preset's automatic mock returns undefined.
+jest.mock('expo-crypto', () => ({
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]),
+  getCalendars: jest.fn(() => [
+    { timeZone: 'America/Chicago', uses24hourClock: false },
+  ]),
+}));

@@ -45,7 +45,7 @@ export function createQueryClient(): QueryClient {
         refetchOnWindowFocus: false,
       },
       // The default mode would queue offline writes and replay them later.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
   return queryClient;

@@ -7,9 +7,8 @@ import type { HttpRequest, SendRequest } from '../api/httpClient';
 import type { Schemas } from '../api/types';
 import { removePersistedCache } from '../cache/cachePersistence';
 import { SignOutQueue } from './SignOutQueue';
-import { TokenManager, TOKENS_KEY } from './TokenManager';
-
-export const USER_KEY = 'session.user';
+import { TOKENS_KEY, USER_KEY } from './storageKeys';
+import { TokenManager } from './TokenManager';
 
 export interface SessionState {
   isRestoring: boolean;

@@ -3,8 +3,8 @@ import type { SecureStorage } from '../../platform/PlatformServices';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError, getErrorCode } from '../api/ApiError';
 import { getServerNow } from '../serverClock';
+import { TOKENS_KEY } from './storageKeys';
 
-export const TOKENS_KEY = 'session.tokens';
 const EXPIRY_MARGIN_MS = 60_000;
 
 export interface Tokens {
