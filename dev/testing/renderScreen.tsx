@@ -61,6 +61,9 @@ export async function renderWithProviders(
   if (!server.hasRoute('get', '/circles')) {
     server.respond('get', '/circles', { items: circles, nextCursor: null });
   }
+  if (!server.hasRoute('put', '/me/device')) {
+    server.respond('put', '/me/device');
+  }
   if (user) {
     await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
     platform.secureStorage.values.set(

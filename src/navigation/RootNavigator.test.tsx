@@ -94,6 +94,7 @@ it('opens the thread of another circle from its push', async () => {
 
 it('opens the circles list with the code of a join link', async () => {
   const { platform } = await renderWithProviders(<RootNavigator />);
+  await waitForRoute('Home');
 
   await act(async () => platform.openLink('kinbell://join/K7QM2XPD'));
 
@@ -124,14 +125,11 @@ it('closes the screens of a circle when the user is removed from it', async () =
 });
 
 describe('device registration', () => {
-  const createServer = () => new FakeServer().respond('put', '/me/device');
   const getLastReport = (server: FakeServer) =>
     server.getRequests('put', '/me/device').at(-1)?.body;
 
   it('reports the token and the permission at launch', async () => {
-    const { server } = await renderWithProviders(<RootNavigator />, {
-      server: createServer(),
-    });
+    const { server } = await renderWithProviders(<RootNavigator />);
 
     await waitFor(() =>
       expect(getLastReport(server)).toEqual({
@@ -144,9 +142,7 @@ describe('device registration', () => {
   });
 
   it('reports a rotated token', async () => {
-    const { server, platform } = await renderWithProviders(<RootNavigator />, {
-      server: createServer(),
-    });
+    const { server, platform } = await renderWithProviders(<RootNavigator />);
 
     await act(async () =>
       platform.rotatePushToken({ platform: 'ios', value: 'rotated-token' }),
@@ -165,7 +161,6 @@ describe('device registration', () => {
       new Error('no push service'),
     );
     const { server } = await renderWithProviders(<RootNavigator />, {
-      server: createServer(),
       platform,
     });
 
