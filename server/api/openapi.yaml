@@ -622,7 +622,6 @@ components:
         - terms_outdated
         - not_permitted
         - not_found
-        - method_not_allowed
         - no_device
         - watch_already_paired
         - code_expired

@@ -1,0 +1,2 @@
+-- name: CountWearers :one
+SELECT count(*) FROM wearers;

@@ -1,0 +1,53 @@
+CREATE TABLE wearers (
+    id                    uuid PRIMARY KEY,
+    name                  text NOT NULL,
+    birth_year            integer NOT NULL,
+    phone                 text NOT NULL,
+    time_zone             text NOT NULL,
+    -- Null selects the default of the phone's country.
+    emergency_number      text,
+    can_receive_messages  boolean NOT NULL DEFAULT true,
+    can_send_audio        boolean NOT NULL DEFAULT true,
+    can_share_location    boolean NOT NULL DEFAULT true,
+    watch_imei            text UNIQUE,
+    paired_at             timestamptz,
+    -- Not indexed, so that each watch record is a heap-only update.
+    last_report_at        timestamptz,
+    is_offline_notified   boolean NOT NULL DEFAULT false,
+    -- When the connectivity job next compares last_report_at with the offline threshold.
+    connectivity_check_at timestamptz,
+    created_at            timestamptz NOT NULL,
+    CHECK (num_nulls(watch_imei, paired_at, last_report_at) IN (0, 3))
+) WITH (fillfactor = 70);
+CREATE INDEX ON wearers (connectivity_check_at) WHERE connectivity_check_at IS NOT NULL;
+
+CREATE TABLE memberships (
+    wearer_id   uuid NOT NULL REFERENCES wearers ON DELETE CASCADE,
+    user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    role        text NOT NULL CHECK (role IN ('admin', 'member')),
+    rights      text[] NOT NULL CHECK (rights <@ '{message,location,vitals,alerts,planEdit}'),
+    -- The one definition of what a member may do. HTTP, WebSocket, push and mail all read it.
+    permissions text[] NOT NULL GENERATED ALWAYS AS (
+        CASE role
+            WHEN 'admin' THEN '{member,admin,message,location,vitals,alerts,planEdit}'::text[]
+            ELSE '{member}'::text[] || rights
+        END
+    ) STORED,
+    joined_at   timestamptz NOT NULL,
+    PRIMARY KEY (wearer_id, user_id)
+);
+CREATE INDEX ON memberships (user_id);
+
+CREATE TABLE devices (
+    id                    uuid PRIMARY KEY,
+    user_id               uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    -- A device outlives an expired session, so that it keeps getting alerts.
+    session_id            uuid UNIQUE REFERENCES sessions ON DELETE SET NULL,
+    push_token            text UNIQUE,
+    platform              text NOT NULL CHECK (platform IN ('ios', 'android')),
+    notifications_enabled boolean NOT NULL,
+    can_bypass_mute       boolean,
+    can_receive_push      boolean NOT NULL GENERATED ALWAYS AS (notifications_enabled AND push_token IS NOT NULL) STORED,
+    last_seen_at          timestamptz NOT NULL
+);
+CREATE INDEX ON devices (user_id);
