@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +12,9 @@ import { createThemedStyles, spacing } from '../theme';
 import { Backdrop } from './Backdrop';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useTabBarLayout } from './useTabBarLayout';
+
+/** Distance from the top of the window to the navigator, which keyboard avoidance must add. */
+export const ScreenOffsetContext = createContext(0);
 
 interface ScreenProps {
   /** Stays fixed above the content: a TitleHeader or a BackHeader. */
@@ -47,6 +50,7 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const topOffset = useContext(ScreenOffsetContext);
   const { clearance } = useTabBarLayout();
   const refreshControl = usePullToRefresh(onRefresh);
   const bottomPadding = hasTabBar
@@ -58,6 +62,7 @@ export function Screen({
       {backdrop === 'washed' && <Backdrop />}
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={topOffset}
         style={[styles.fill, hasTopInset && { paddingTop: insets.top }]}
       >
         {header}

@@ -18,10 +18,10 @@ import {
   illustrationColors as palette,
   useTheme,
 } from '../theme';
+import { LOW_BATTERY_PCT } from '../utils/watchState';
 
 const RING_RADIUS = 25;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
-const LOW_BATTERY_PCT = 15;
 
 export type WatchFace =
   | {

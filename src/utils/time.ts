@@ -1,4 +1,5 @@
 import {
+  addMinutes,
   differenceInCalendarDays,
   differenceInSeconds,
   format,
@@ -83,4 +84,14 @@ export function formatTimer(seconds: number): string {
 /** Returns the city of an IANA zone: "New York" for "America/New_York". */
 export function formatTimeZoneCity(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** Returns the clock time of `instant` in a zone that is `utcOffsetMinutes` ahead of UTC. */
+export function formatClockTimeAtOffset(
+  instant: Instant,
+  utcOffsetMinutes: number,
+): string {
+  return formatWallClockTime(
+    addMinutes(instant, utcOffsetMinutes).toISOString().slice(11, 16),
+  );
 }

@@ -1,6 +1,32 @@
-import { BackHeader } from '../../components/Header';
+import { getCalendars } from 'expo-localization';
+
+import { TitleHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { NotPermittedState } from '../../components/StateViews';
+import { useSelectedCircle } from '../../contexts/SelectedCircleContext';
+import { getFirstName } from '../../utils/names';
+import { joinDetails } from '../../utils/text';
+import { AlertHistory } from './AlertHistory';
 
 export function AlertsScreen() {
-  return <Screen header={<BackHeader title="Alerts" />}>{null}</Screen>;
+  const circle = useSelectedCircle();
+  const isInOtherZone = getCalendars()[0].timeZone !== circle.timeZone;
+  const header = (
+    <TitleHeader
+      title="Alerts"
+      subtitle={joinDetails(circle.name, isInOtherZone && 'in your time')}
+    />
+  );
+
+  return circle.rights.alerts ? (
+    <Screen header={header} isScrollable={false}>
+      <AlertHistory circle={circle} />
+    </Screen>
+  ) : (
+    <Screen header={header} hasTabBar>
+      <NotPermittedState
+        message={`You don’t get ${getFirstName(circle.name)}’s alerts. An admin of this circle can change that.`}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,141 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Text } from '../../components/Text';
+import { useToast } from '../../components/Toast';
+import { useAcknowledgeAlert, useRequestBackup } from '../../hooks/useAlerts';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useCurrentUser } from '../../hooks/useSession';
+import { ApiError } from '../../services/api/ApiError';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import type { Schemas } from '../../services/api/types';
+import { getFirstName } from '../../utils/names';
+import { formatCount } from '../../utils/text';
+
+const ACKNOWLEDGE_LABEL = 'I’m handling this';
+
+function describeActionError(error: unknown): string {
+  const handler = error instanceof ApiError ? error.body.handler : undefined;
+  return handler?.id
+    ? `${getFirstName(handler.name)} is already handling this.`
+    : getErrorMessage(error);
+}
+
+function playHaptic(type: NotificationFeedbackType): void {
+  // A phone without a vibration motor rejects the call.
+  notificationAsync(type).catch(() => undefined);
+}
+
+interface AlertActionsProps {
+  alert: Schemas['AlertSummary'];
+  otherOpenAlertIds: string[];
+  onResolve: () => void;
+}
+
+/** The footer of an unresolved alert. */
+export function AlertActions({
+  alert,
+  otherOpenAlertIds,
+  onResolve,
+}: AlertActionsProps) {
+  const reference = { wearerId: alert.wearerId, alertId: alert.id };
+  const acknowledgement = useAcknowledgeAlert(reference);
+  const backupRequest = useRequestBackup(reference);
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  const isHandler = alert.handledByUserId === useCurrentUser().id;
+  const isOpen = alert.status === 'open';
+  const otherOpenCount = otherOpenAlertIds.length;
+
+  function showFailure(error: unknown) {
+    playHaptic(NotificationFeedbackType.Error);
+    showToast(describeActionError(error), 'error');
+  }
+
+  function acknowledgeAlerts(otherAlertIds: string[]) {
+    acknowledgement.mutate(
+      { otherAlertIds },
+      {
+        onSuccess: () => playHaptic(NotificationFeedbackType.Success),
+        onError: showFailure,
+      },
+    );
+  }
+
+  function requestBackup() {
+    backupRequest.mutate(undefined, {
+      onSuccess: () => showToast('The other members have been asked to help.'),
+      onError: showFailure,
+    });
+  }
+
+  const acknowledgeAllButton = otherOpenCount > 0 && (isOpen || isHandler) && (
+    <Button
+      variant={isOpen ? 'text' : 'alert'}
+      label={
+        isOpen
+          ? `Handle all ${otherOpenCount + 1}`
+          : `Handle ${formatCount(otherOpenCount, 'more alert')}`
+      }
+      isDisabled={isOffline || acknowledgement.isPending}
+      onPress={() => acknowledgeAlerts(otherOpenAlertIds)}
+    />
+  );
+  const resolveButton = (
+    <Button
+      variant={isOpen ? 'text' : 'primary'}
+      label="Mark resolved"
+      isDisabled={isOffline}
+      onPress={onResolve}
+    />
+  );
+
+  return (
+    <>
+      {isOffline && (
+        <Text variant="secondary" color="warning" align="center" maxScale={1.3}>
+          You can’t answer while offline. You can still call.
+        </Text>
+      )}
+      {isOpen ? (
+        <>
+          <Button
+            variant="alert"
+            icon="hand-back-right"
+            label={ACKNOWLEDGE_LABEL}
+            isBusy={acknowledgement.isPending}
+            isDisabled={isOffline}
+            onPress={() => acknowledgeAlerts([])}
+          />
+          <ButtonRow>
+            {acknowledgeAllButton}
+            {resolveButton}
+          </ButtonRow>
+        </>
+      ) : (
+        <>
+          {acknowledgeAllButton}
+          <ButtonRow>
+            {isHandler ? (
+              <Button
+                variant="secondary"
+                label="I need backup"
+                isBusy={backupRequest.isPending}
+                isDisabled={isOffline}
+                onPress={requestBackup}
+              />
+            ) : (
+              <Button
+                label={ACKNOWLEDGE_LABEL}
+                isDisabled
+                onPress={() => acknowledgeAlerts([])}
+              />
+            )}
+            {resolveButton}
+          </ButtonRow>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { Notice } from '../../components/Notice';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import type { Schemas } from '../../services/api/types';
+import { getFirstName } from '../../utils/names';
+
+export function NotificationsOffNotice({
+  circle,
+}: {
+  circle: Schemas['Circle'];
+}) {
+  const { permission, enableNotifications } = useNotificationPermission();
+  if (!permission || permission.isGranted) return null;
+
+  return (
+    <Notice
+      tone="danger"
+      icon="bell-off-outline"
+      title="Notifications are off"
+      message={`You won’t hear ${getFirstName(circle.name)}’s ${circle.rights.alerts ? 'alerts' : 'updates'}.`}
+      action={{
+        label: permission.canAskAgain ? 'Turn on' : 'Settings',
+        onPress: () => void enableNotifications(),
+      }}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { StatusCardProps } from '../../components/StatusCard';
+import type { Schemas } from '../../services/api/types';
+import { getFirstName } from '../../utils/names';
+import { formatRelativeTime } from '../../utils/time';
+import { getWatchFace, isWatchOffline } from '../../utils/watchState';
+
+/** Whether the app knows that the circle's list of unresolved alerts is current. */
+export type Freshness = 'current' | 'checking' | 'unreachable';
+
+/** The content of Home's top card while no alert is unresolved. `vitals` is null without the vitals right. */
+export function describeWatchStatus(
+  circle: Schemas['Circle'],
+  vitals: Schemas['Vitals'] | null,
+  freshness: Freshness,
+  now: Date,
+): StatusCardProps {
+  const firstName = getFirstName(circle.name);
+  const face = vitals
+    ? getWatchFace(vitals, now)
+    : ({ kind: 'heart' } as const);
+  const checkInAge =
+    vitals?.lastReportAt && formatRelativeTime(vitals.lastReportAt, now);
+
+  if (freshness !== 'current') {
+    return {
+      face,
+      badge: 'Last known',
+      badgeDotColor: 'signalUnknown',
+      title: freshness === 'checking' ? 'Checking…' : 'Can’t check now',
+      subtitle: checkInAge
+        ? `Last check-in ${checkInAge}`
+        : 'Waiting for a connection',
+    };
+  }
+  if (!circle.hasWatch) {
+    return {
+      face: { kind: 'unknown' },
+      gradient: 'inactive',
+      badge: 'Not paired',
+      badgeDotColor: 'signalUnknown',
+      title: 'No watch',
+      subtitle: `${firstName} can’t send alerts until one is paired`,
+    };
+  }
+  if (!vitals) {
+    return circle.rights.alerts
+      ? {
+          face,
+          badge: 'Watch paired',
+          title: 'No open alerts',
+          subtitle: `You’re told if ${firstName} presses the button`,
+        }
+      : {
+          face,
+          badge: 'Watch paired',
+          title: `${firstName}’s circle`,
+          subtitle: 'You don’t get alerts in this circle',
+        };
+  }
+  if (vitals.isOffline || isWatchOffline(vitals.lastReportAt, now)) {
+    return {
+      face,
+      gradient: 'warning',
+      badge: 'Offline',
+      badgeDotColor: 'signalLow',
+      title: 'Watch is offline',
+      subtitle: `Last check-in ${checkInAge}. Alerts may not get through.`,
+    };
+  }
+  return {
+    face,
+    badge: vitals.report ? 'Online' : 'Watch paired',
+    title: circle.rights.alerts ? 'No open alerts' : `${firstName}’s watch`,
+    subtitle: vitals.report
+      ? `Watch checked in ${checkInAge}`
+      : 'Waiting for its first report',
+  };
+}

@@ -1,0 +1,100 @@
+import { differenceInSeconds } from 'date-fns';
+
+import type { Schemas } from '../services/api/types';
+import { getFirstName } from './names';
+import { formatDuration } from './time';
+
+type AlertSummary = Schemas['AlertSummary'];
+
+export const alertTypeLabels: Record<Schemas['AlertType'], string> = {
+  emergency: 'Emergency',
+  help: 'Asked for help',
+};
+
+export const alertTypeIcons = {
+  emergency: 'alarm-light',
+  help: 'hand-heart',
+} as const;
+
+export const alertStatusLabels: Record<Schemas['AlertStatus'], string> = {
+  open: 'Open',
+  acknowledged: 'Being handled',
+  resolved: 'Resolved',
+};
+
+export const alertGradients = {
+  open: 'openAlert',
+  acknowledged: 'acknowledgedAlert',
+  resolved: 'resolvedAlert',
+} as const;
+
+/** Returns "Emergency: Rose" or "Rose asked for help". */
+export function getAlertTitle({ type, wearerName }: AlertSummary): string {
+  const firstName = getFirstName(wearerName);
+  return type === 'emergency'
+    ? `Emergency: ${firstName}`
+    : `${firstName} asked for help`;
+}
+
+/** Returns the first name, "you" for the viewer, or "a former member" for a deleted account. */
+export function getPersonLabel(
+  person: Schemas['Person'],
+  viewerId: string,
+): string {
+  if (person.id === null) return 'a former member';
+  return person.id === viewerId ? 'you' : getFirstName(person.name);
+}
+
+/** Returns "Daniel is handling this" or "You’re handling this". */
+export function getHandlerTitle(
+  { handler }: AlertSummary,
+  viewerId: string,
+): string {
+  if (!handler?.id) return 'A former member took this';
+  return handler.id === viewerId
+    ? 'You’re handling this'
+    : `${getFirstName(handler.name)} is handling this`;
+}
+
+export function getOutcomeLabel(
+  outcome: Schemas['AlertOutcome'],
+  wearerName: string,
+): string {
+  return {
+    helped: `${getFirstName(wearerName)} got help`,
+    emergency_services: 'Emergency services came',
+    false_alarm: 'False alarm',
+  }[outcome];
+}
+
+/** Returns "Answered in 51 sec", counted from receipt, or undefined when nobody acknowledged. */
+export function formatAnswerTime({
+  acknowledgedAt,
+  receivedAt,
+}: AlertSummary): string | undefined {
+  return acknowledgedAt
+    ? `Answered in ${formatDuration(differenceInSeconds(acknowledgedAt, receivedAt))}`
+    : undefined;
+}
+
+/** Returns "42 sec ago": during an alert, seconds matter. */
+export function formatPressAge({ pressedAt }: AlertSummary, now: Date): string {
+  return `${formatDuration(differenceInSeconds(now, pressedAt))} ago`;
+}
+
+/** Adds, updates or removes `alert` in a circle's unresolved alerts, keeping open ones first, then the newest. */
+export function mergeActiveAlert(
+  activeAlerts: AlertSummary[],
+  alert: AlertSummary,
+): AlertSummary[] {
+  // An alert never returns to open, so an open copy of a listed alert is never newer.
+  if (alert.status === 'open' && activeAlerts.some(({ id }) => id === alert.id))
+    return activeAlerts;
+  return [...activeAlerts.filter(({ id }) => id !== alert.id), alert]
+    .filter(({ status }) => status !== 'resolved')
+    .sort(
+      (first, second) =>
+        Number(second.status === 'open') - Number(first.status === 'open') ||
+        Date.parse(second.pressedAt) - Date.parse(first.pressedAt),
+    );
+}
