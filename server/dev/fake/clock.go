@@ -31,3 +31,8 @@ func (c *Clock) Now() time.Time {
 func (c *Clock) Advance(duration time.Duration) {
 	c.offset.Add(int64(duration))
 }
+
+// GetOffset returns the sum of all advances.
+func (c *Clock) GetOffset() time.Duration {
+	return time.Duration(c.offset.Load())
+}
