@@ -1,0 +1,105 @@
+package account_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/stretchr/testify/require"
+
+	"kinbell.app/server/dev/apptest"
+	"kinbell.app/server/internal/api"
+)
+
+const day = 24 * time.Hour
+
+func postRefresh(server *apptest.Server, refreshToken string) apptest.Response {
+	return server.Request(http.MethodPost, "/auth/refresh", apptest.JSON{"refreshToken": refreshToken}, nil)
+}
+
+func getProfile(server *apptest.Server, accessToken string) apptest.Response {
+	return server.Request(http.MethodGet, "/me", nil, http.Header{"Authorization": {"Bearer " + accessToken}})
+}
+
+func TestAuthenticate_AccessTokenExpiresAfter15Minutes(t *testing.T) {
+	server := apptest.StartServer(t)
+	session := server.SignUp("Anna").GetSession()
+
+	server.Clock.Advance(15*time.Minute - time.Second)
+	getProfile(server, session.AccessToken).RequireSuccess()
+	server.Clock.Advance(time.Second)
+	getProfile(server, session.AccessToken).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+}
+
+func TestAuthenticate_TokenKindsAreNotInterchangeable(t *testing.T) {
+	server := apptest.StartServer(t)
+	session := server.SignUp("Anna").GetSession()
+
+	getProfile(server, session.RefreshToken).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	postRefresh(server, session.AccessToken).RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidRefreshToken)
+}
+
+func TestAuthenticate_RefusesTokensWithoutTheServerSignature(t *testing.T) {
+	server := apptest.StartServer(t)
+	claims := jwt.MapClaims{}
+	_, _, err := jwt.NewParser().ParseUnverified(server.SignUp("Anna").GetSession().AccessToken, claims)
+	require.NoError(t, err)
+	unsigned, err := jwt.NewWithClaims(jwt.SigningMethodNone, claims).SignedString(jwt.UnsafeAllowNoneSignatureType)
+	require.NoError(t, err)
+	foreign, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte("another-secret-of-at-least-32-bytes"))
+	require.NoError(t, err)
+
+	for _, token := range []string{"", "text", unsigned, foreign} {
+		getProfile(server, token).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+	}
+}
+
+func TestRefreshSession_EachOfFiveParallelRepliesKeepsTheSession(t *testing.T) {
+	server := apptest.StartServer(t)
+	session := server.SignUp("Anna").GetSession()
+
+	responses := apptest.RunConcurrently(5, func(int) apptest.Response { return postRefresh(server, session.RefreshToken) })
+
+	for _, response := range responses {
+		renewed := apptest.Decode[api.Session](response)
+		getProfile(server, renewed.AccessToken).RequireSuccess()
+		postRefresh(server, renewed.RefreshToken).RequireSuccess()
+	}
+}
+
+func TestRefreshSession_RetryAfterLostReplySucceeds(t *testing.T) {
+	server := apptest.StartServer(t)
+	session := server.SignUp("Anna").GetSession()
+	postRefresh(server, session.RefreshToken).RequireSuccess()
+	server.AdvanceClock(3 * day)
+
+	renewed := apptest.Decode[api.Session](postRefresh(server, session.RefreshToken))
+
+	getProfile(server, renewed.AccessToken).RequireSuccess()
+}
+
+func TestRefreshSession_UsingTheSuccessorRefusesThePreviousToken(t *testing.T) {
+	server := apptest.StartServer(t)
+	first := server.SignUp("Anna").GetSession()
+	second := apptest.Decode[api.Session](postRefresh(server, first.RefreshToken))
+	third := apptest.Decode[api.Session](postRefresh(server, second.RefreshToken))
+
+	postRefresh(server, first.RefreshToken).RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidRefreshToken)
+
+	postRefresh(server, third.RefreshToken).RequireSuccess()
+}
+
+func TestRefreshSession_ExpiresAfter180DaysWithoutUse(t *testing.T) {
+	server := apptest.StartServer(t)
+	session := server.SignUp("Anna").GetSession()
+	for range 2 {
+		server.AdvanceClock(179 * day)
+		session = apptest.Decode[api.Session](postRefresh(server, session.RefreshToken))
+	}
+
+	server.AdvanceClock(180 * day)
+
+	postRefresh(server, session.RefreshToken).RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidRefreshToken)
+	require.Zero(t, server.CountRows("sessions"))
+}
