@@ -1,6 +1,6 @@
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import type { RootScreenProps } from '../../navigation/types';
+import { CirclesList } from './CirclesList';
 
-export function CirclesScreen() {
-  return <Screen header={<BackHeader title="Circles" />}>{null}</Screen>;
+export function CirclesScreen({ route }: RootScreenProps<'Circles'>) {
+  return <CirclesList isRoot={false} inviteCode={route.params?.inviteCode} />;
 }

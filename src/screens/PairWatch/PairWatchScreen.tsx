@@ -1,6 +1,108 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import {
+  useCreateCircle,
+  useVerifyPairing,
+} from '../../hooks/useCircleMutations';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import type { RootScreenProps } from '../../navigation/types';
+import { getErrorCode, type ApiErrorCode } from '../../services/api/ApiError';
+import type { Schemas } from '../../services/api/types';
+import { markRefusedFields } from '../CareCircle/markRefusedFields';
+import { PairingFields, usePairingForm } from '../CareCircle/PairingFields';
+import { SubmitButton } from '../CareCircle/SubmitButton';
+import { useEnterCircle } from '../CareCircle/useEnterCircle';
+import { useWearerForm, WearerFields } from '../CareCircle/WearerFields';
 
-export function PairWatchScreen() {
-  return <Screen header={<BackHeader title="PairWatch" />}>{null}</Screen>;
+const WATCH_ERROR_CODES: (ApiErrorCode | undefined)[] = [
+  'code_expired',
+  'too_many_wrong_codes',
+  'watch_already_paired',
+  'watch_offline',
+  'wrong_code',
+];
+
+export function PairWatchScreen({ navigation }: RootScreenProps<'PairWatch'>) {
+  const pairingForm = usePairingForm();
+  const wearerForm = useWearerForm();
+  const verifyPairing = useVerifyPairing();
+  const createCircle = useCreateCircle();
+  const enterCircle = useEnterCircle();
+  // Set once the server has verified them, which starts step 2.
+  const [credentials, setCredentials] =
+    useState<Schemas['PairingCredentials']>();
+
+  const hasWearerDetails = wearerForm.formState.isDirty;
+  useDiscardPrompt(!credentials && hasWearerDetails);
+  usePreventRemove(credentials !== undefined, ({ data: { action } }) =>
+    action.type === 'GO_BACK' || action.type === 'POP'
+      ? setCredentials(undefined)
+      : navigation.dispatch(action),
+  );
+
+  const verifyWatch = pairingForm.handleSubmit(values => {
+    createCircle.reset();
+    verifyPairing.mutate(values, { onSuccess: () => setCredentials(values) });
+  });
+
+  const pairWatch = (watch: Schemas['PairingCredentials']) =>
+    wearerForm.handleSubmit(wearer =>
+      createCircle.mutate(
+        { ...watch, ...wearer },
+        {
+          onSuccess: circle => enterCircle(circle.id),
+          // The code can expire while the details are typed; those are kept.
+          onError: error =>
+            WATCH_ERROR_CODES.includes(getErrorCode(error))
+              ? setCredentials(undefined)
+              : markRefusedFields(wearerForm, error),
+        },
+      ),
+    );
+
+  if (!credentials) {
+    return (
+      <Screen
+        key="watch"
+        backdrop="washed"
+        header={<BackHeader title="Pair a watch" subtitle="Step 1 of 2" />}
+        footer={
+          <SubmitButton
+            label="Continue"
+            onPress={verifyWatch}
+            isBusy={verifyPairing.isPending}
+            error={verifyPairing.error ?? createCircle.error}
+          />
+        }
+      >
+        <PairingFields form={pairingForm} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      key="wearer"
+      backdrop="washed"
+      header={<BackHeader title="Pair a watch" subtitle="Step 2 of 2" />}
+      footer={
+        <SubmitButton
+          label="Pair watch"
+          onPress={pairWatch(credentials)}
+          isBusy={createCircle.isPending}
+          error={createCircle.error}
+        />
+      }
+    >
+      <Text role="heading" variant="headline" color="primary" align="center">
+        Who wears the watch?
+      </Text>
+      <Text color="textSecondary" align="center">
+        You’ll be the admin of their Care Circle.
+      </Text>
+      <WearerFields form={wearerForm} />
+    </Screen>
+  );
 }

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { FormField } from '../../components/FormField';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { TextField, type TextFieldProps } from '../../components/TextField';
+import { WatchIllustration } from '../../components/WatchIllustration';
+import { spacing, useTheme } from '../../theme';
+import {
+  formatImei,
+  imeiSchema,
+  PAIRING_CODE_LENGTH,
+  pairingSchema,
+} from './formSchemas';
+import { PairingCodeField } from './PairingCodeField';
+
+export function usePairingForm() {
+  return useForm({
+    resolver: zodResolver(pairingSchema),
+    defaultValues: { imei: '', code: '' },
+  });
+}
+
+function ImeiField({ value, onChangeText, ...props }: TextFieldProps) {
+  return (
+    <TextField
+      {...props}
+      keyboardType="number-pad"
+      autoComplete="off"
+      value={value}
+      onChangeText={text => onChangeText?.(formatImei(text))}
+      trailing={
+        imeiSchema.safeParse(value).success && (
+          <Icon name="check-circle" color="success" />
+        )
+      }
+    />
+  );
+}
+
+export function PairingFields({
+  form: { control },
+}: {
+  form: ReturnType<typeof usePairingForm>;
+}) {
+  const { isNarrow, isLargeText } = useTheme();
+  const code = useWatch({ control, name: 'code' });
+
+  return (
+    <>
+      <View style={styles.introduction}>
+        {!isNarrow && !isLargeText && (
+          <WatchIllustration
+            height={176}
+            face={{ kind: 'code', code: code.padEnd(PAIRING_CODE_LENGTH, '•') }}
+          />
+        )}
+        <Text role="heading" variant="headline" color="primary" align="center">
+          Enter what the watch shows
+        </Text>
+      </View>
+      <FormField
+        control={control}
+        name="imei"
+        component={ImeiField}
+        label="Watch IMEI"
+        hint="15 digits, on the back of the watch"
+      />
+      <FormField
+        control={control}
+        name="code"
+        component={PairingCodeField}
+        label="Pairing code"
+        hint="Turn the watch on to see it. It lasts 10 minutes."
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,57 @@
+import { Button } from '../../components/Button';
+import type { IconName } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { getErrorCode, type ApiErrorCode } from '../../services/api/ApiError';
+import { getErrorMessage } from '../../services/api/errorMessages';
+
+const NEXT_STEPS: Partial<Record<ApiErrorCode, string>> = {
+  code_expired: 'Enter the code that the watch shows now.',
+  too_many_wrong_codes: 'Wait for the watch to show a new code.',
+  watch_already_paired: 'Ask an admin of its circle to invite you.',
+  watch_offline: 'Check the IMEI too.',
+  wrong_code: 'Check the 6 digits on the watch.',
+};
+
+interface SubmitButtonProps {
+  label: string;
+  icon?: IconName;
+  onPress: () => Promise<void>;
+  isBusy: boolean;
+  /** The failure of the last attempt. */
+  error: unknown;
+}
+
+/** A form's main button, under the reason why it failed or is disabled. */
+export function SubmitButton({
+  error,
+  onPress,
+  ...buttonProps
+}: SubmitButtonProps) {
+  const isOffline = useIsOffline();
+  const code = getErrorCode(error);
+  return (
+    <>
+      {isOffline ? (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          message="You’re offline. Connect to continue."
+        />
+      ) : (
+        Boolean(error) && (
+          <Notice
+            tone="danger"
+            title={getErrorMessage(error)}
+            message={code && NEXT_STEPS[code]}
+          />
+        )
+      )}
+      <Button
+        {...buttonProps}
+        isDisabled={isOffline}
+        onPress={() => void onPress()}
+      />
+    </>
+  );
+}

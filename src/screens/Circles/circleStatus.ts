@@ -1,0 +1,43 @@
+import type { Schemas } from '../../services/api/types';
+import type { ColorName } from '../../theme';
+import { getFirstName } from '../../utils/names';
+import { isWatchOffline } from '../../utils/watchState';
+
+interface CircleStatus {
+  label: string;
+  color: ColorName;
+}
+
+/** The first state that applies, in the order of Home's top card. */
+export function getCircleStatus(
+  circle: Schemas['Circle'],
+  now: Date,
+  isOffline: boolean,
+): CircleStatus {
+  const [alert] = circle.activeAlerts;
+  if (alert?.status === 'open') {
+    return {
+      label: alert.type === 'help' ? 'Asked for help' : 'Emergency',
+      color: 'danger',
+    };
+  }
+  if (alert) {
+    const handlerName = alert.handler?.id
+      ? getFirstName(alert.handler.name)
+      : 'A former member';
+    return { label: `${handlerName} is handling an alert`, color: 'primary' };
+  }
+  if (isOffline) {
+    return { label: 'Can’t check now', color: 'textSecondary' };
+  }
+  if (!circle.hasWatch) {
+    return { label: 'No watch', color: 'warning' };
+  }
+  if (circle.lastReportAt && isWatchOffline(circle.lastReportAt, now)) {
+    return { label: 'Watch offline', color: 'warning' };
+  }
+  return {
+    label: circle.rights.alerts ? 'No open alerts' : 'You don’t get alerts',
+    color: 'textSecondary',
+  };
+}
