@@ -115,3 +115,35 @@ export function buildAlertSummary(
     ...overrides,
   };
 }
+
+export function buildInvite(
+  overrides: Partial<Schemas['Invite']> = {},
+): Schemas['Invite'] {
+  return {
+    id: 'invite-1',
+    wearerId: 'wearer-rose',
+    code: 'K7QM2XPD',
+    target: 'lee@example.com',
+    channel: 'email',
+    rights: { ...ALL_RIGHTS, planEdit: false },
+    status: 'pending',
+    createdAt: new Date().toISOString(),
+    expiresAt: new Date(Date.now() + 7 * 24 * 60 * 60 * 1000).toISOString(),
+    ...overrides,
+  };
+}
+
+export function buildEmergencyInfo(
+  overrides: Partial<Schemas['EmergencyInfo']> = {},
+): Schemas['EmergencyInfo'] {
+  return {
+    homeAddress: '12 Alder Street, Chicago',
+    doorCode: 'Key safe 4821',
+    conditions: 'Type 2 diabetes',
+    medicines: 'Metformin',
+    allergies: '',
+    emergencyNumber: '911',
+    defaultEmergencyNumber: '911',
+    ...overrides,
+  };
+}

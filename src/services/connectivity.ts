@@ -8,9 +8,8 @@ const PROBE_INTERVAL_MS = 3_000;
 
 /**
  * Feeds React Query's online and focus state, and returns the stop function.
- * The HTTP client marks the app online on every response and offline on every
- * transport failure; this adds the phone's network state, and probes the
- * server while offline.
+ * The HTTP client sets the online state from the outcome of each request; this
+ * adds the phone's network state, and probes the server while offline.
  */
 export function startConnectivityMonitor(api: ApiClient): () => void {
   let hasNetwork = true;

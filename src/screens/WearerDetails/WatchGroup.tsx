@@ -24,7 +24,7 @@ export function WatchGroup({ circle }: { circle: Schemas['Circle'] }) {
     return (
       <RowGroup label="Watch">
         <Row
-          icon="watch-off"
+          icon="link-variant-off"
           iconTone="warning"
           title="No watch"
           subtitle={`${firstName} can’t send alerts`}

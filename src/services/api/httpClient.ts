@@ -26,6 +26,7 @@ export function createHttpClient(baseURL: string): SendRequest {
   });
 
   return async ({ method, url, query, body, signal, accessToken }) => {
+    const wasOffline = !onlineManager.isOnline();
     const response = await client
       .request({
         method,
@@ -47,7 +48,13 @@ export function createHttpClient(baseURL: string): SendRequest {
       });
 
     syncServerClock(String(response.headers['x-server-time']));
-    onlineManager.setOnline(!UNAVAILABLE_STATUSES.includes(response.status));
+    if (UNAVAILABLE_STATUSES.includes(response.status)) {
+      onlineManager.setOnline(false);
+    } else if (wasOffline) {
+      // Going online refetches everything. If a request sent before the failure
+      // could do that, one failing route would cause a tight refetch loop.
+      onlineManager.setOnline(true);
+    }
     if (response.status >= 400) {
       throw createApiError(response.status, response.data);
     }

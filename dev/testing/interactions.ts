@@ -1,0 +1,15 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the control, presses it, and applies the updates that follow at once. */
+export async function pressControl(
+  name: string | RegExp,
+  role: 'button' | 'switch' | 'radio' = 'button',
+): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}

@@ -1,0 +1,75 @@
+import { onlineManager } from '@tanstack/react-query';
+import { FakeServer } from '../../../dev/testing/FakeServer';
+import { getServerNow } from '../serverClock';
+import { createApiClient, type ApiClient } from './apiClient';
+import { ApiError, createApiError } from './ApiError';
+import { getErrorMessage } from './errorMessages';
+import { createHttpClient } from './httpClient';
+
+let server: FakeServer;
+let api: ApiClient;
+
+beforeEach(() => {
+  onlineManager.setOnline(true);
+  server = new FakeServer().install().respond('get', '/healthz');
+  api = createApiClient(createHttpClient('http://server.test'));
+});
+
+it('encodes path parameters', async () => {
+  server.respond('delete', '/invites/{id}');
+
+  await api.delete('/invites/{id}', { path: { id: '../me?x' } });
+
+  expect(server.getRequests('delete', '/invites/{id}')[0]?.url).toBe(
+    '/invites/..%2Fme%3Fx',
+  );
+});
+
+it('follows the clock of the server', async () => {
+  server.responseHeaders['x-server-time'] = '2031-05-04T03:02:01Z';
+
+  await api.get('/healthz');
+
+  expect(getServerNow().toISOString()).toMatch(/^2031-05-04T03:02/);
+});
+
+it('goes offline without a response, and online with the next one', async () => {
+  server.isReachable = false;
+  await expect(api.get('/healthz')).rejects.toMatchObject({
+    code: 'network_error',
+  });
+  expect(onlineManager.isOnline()).toBe(false);
+
+  server.isReachable = true;
+  await api.get('/healthz');
+  expect(onlineManager.isOnline()).toBe(true);
+});
+
+it('stays offline when a request sent before a 503 succeeds', async () => {
+  server.refuse('get', '/readyz', 503, 'unavailable');
+  server.respond('get', '/healthz', () =>
+    api.get('/readyz').catch(() => undefined),
+  );
+
+  await api.get('/healthz');
+
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
+it.each([
+  [
+    createApiError(502, '<html>Bad gateway</html>'),
+    'Kinbell is unavailable right now. Try again in a moment.',
+  ],
+  [
+    createApiError(409, { code: 'code_from_a_newer_server' }),
+    'Something went wrong. Please try again.',
+  ],
+  [new TypeError('x is undefined'), 'Something went wrong. Please try again.'],
+  [
+    new ApiError({ code: 'rate_limited', message: '', retryAfterSec: 61 }),
+    'Too many tries. Try again in 2 min.',
+  ],
+])('has text for users for failure %#', (error, expected) => {
+  expect(getErrorMessage(error)).toBe(expected);
+});
