@@ -120,8 +120,8 @@ export class FakeServer {
       const message = `no handler for ${request.method} ${request.url}`;
       return {
         ...response,
-        status: 405,
-        data: { code: 'method_not_allowed', message },
+        status: 400,
+        data: { code: 'invalid_request', message },
       };
     }
     try {

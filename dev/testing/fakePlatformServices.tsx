@@ -59,7 +59,9 @@ export function createFakePlatformServices() {
       openDoNotDisturbSettings: jest.fn(async () => undefined),
     },
     dialogs: {
-      confirm: jest.fn(async (_options: ConfirmOptions) => true),
+      confirm: jest.fn(
+        async (_options: ConfirmOptions): Promise<boolean> => true,
+      ),
       showMessage: jest.fn(),
       shareText: jest.fn(async (_text: string) => undefined),
     },

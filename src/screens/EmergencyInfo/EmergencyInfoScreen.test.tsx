@@ -19,7 +19,7 @@ const INFO_PATH = '/circles/{id}/emergency-info';
 const createServer = (info = buildEmergencyInfo()) =>
   new FakeServer().respond('get', INFO_PATH, info);
 
-function waitForStoredCache(): Promise<string | null> {
+async function waitForStoredCache(): Promise<string | null> {
   return waitFor(async () => {
     const storedCache = await AsyncStorage.getItem(
       getAccountStorageKey('user-anna', 'queryCache'),

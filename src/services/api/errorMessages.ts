@@ -24,7 +24,6 @@ const MESSAGES: Record<ApiErrorCode, string> = {
   last_admin: 'A circle needs an admin. Make someone else an admin first.',
   location_sharing_off: 'Location sharing off',
   messages_disabled: 'Messages are turned off for this watch.',
-  method_not_allowed: GENERIC_MESSAGE,
   network_error: CONNECTION_MESSAGE,
   no_device: 'This phone can’t get alerts yet. Allow notifications first.',
   not_connected: CONNECTION_MESSAGE,
