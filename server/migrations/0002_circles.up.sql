@@ -51,3 +51,44 @@ CREATE TABLE devices (
     last_seen_at          timestamptz NOT NULL
 );
 CREATE INDEX ON devices (user_id);
+
+-- Expired and cancelled requests stay for a day, so that their codes get the matching error.
+CREATE TABLE pairing_requests (
+    id                bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    imei              text NOT NULL,
+    code              text NOT NULL,
+    wrong_code_count  integer NOT NULL DEFAULT 0,
+    last_requested_at timestamptz NOT NULL,
+    expires_at        timestamptz NOT NULL
+);
+CREATE INDEX ON pairing_requests (imei, id);
+CREATE INDEX ON pairing_requests (expires_at);
+
+CREATE TABLE invites (
+    id          uuid PRIMARY KEY,
+    wearer_id   uuid NOT NULL REFERENCES wearers ON DELETE CASCADE,
+    code        text NOT NULL UNIQUE,
+    target      text NOT NULL,
+    channel     text NOT NULL CHECK (channel IN ('email', 'phone')),
+    rights      text[] NOT NULL CHECK (rights <@ '{message,location,vitals,alerts,planEdit}'),
+    -- A pending invite past expires_at is served as expired.
+    status      text NOT NULL CHECK (status IN ('pending', 'accepted', 'revoked')),
+    created_by  uuid REFERENCES users ON DELETE SET NULL,
+    accepted_by uuid REFERENCES users ON DELETE SET NULL,
+    created_at  timestamptz NOT NULL,
+    expires_at  timestamptz NOT NULL
+);
+CREATE INDEX ON invites (wearer_id, created_at);
+CREATE INDEX ON invites (created_by);
+CREATE INDEX ON invites (accepted_by);
+CREATE INDEX ON invites (expires_at);
+CREATE INDEX ON invites (target);
+
+CREATE TABLE emergency_info (
+    wearer_id    uuid PRIMARY KEY REFERENCES wearers ON DELETE CASCADE,
+    home_address text NOT NULL,
+    door_code    text NOT NULL,
+    conditions   text NOT NULL,
+    medicines    text NOT NULL,
+    allergies    text NOT NULL
+);

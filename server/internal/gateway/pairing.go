@@ -2,11 +2,10 @@ package gateway
 
 import (
 	"context"
-	"errors"
 
 	"kinbell.app/server/internal/api"
 )
 
 func (r *Router) handlePairing(ctx context.Context, record Record) (api.WatchRecordResult, error) {
-	return api.WatchRecordResult{}, errors.ErrUnsupported
+	return r.Pairings.RequestCode(ctx, record.IMEI)
 }
