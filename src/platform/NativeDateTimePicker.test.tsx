@@ -48,7 +48,7 @@ it.each([
 ] as const)('returns the chosen %s as text', async (mode, value, expected) => {
   const { onValueChange } = await openPicker(mode, value);
 
-  act(() => onValueChange({}, new Date(2027, 10, 7, 18, 5)));
+  await act(async () => onValueChange({}, new Date(2027, 10, 7, 18, 5)));
   if (isIos) {
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   }
