@@ -4,7 +4,7 @@ import { useRemoveMember } from '../../hooks/useMembers';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../services/api/types';
 import { getFirstName } from '../../utils/names';
-import { useAction } from './useAction';
+import { useAction } from '../../hooks/useAction';
 
 export const LAST_ADMIN_EXPLANATION =
   'You’re the only admin. Make someone else an admin before you step down or leave.';

@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../services/api/types';
 import { InviteCodeCard, useInviteSharing } from '../CareCircle/InviteCodeCard';
 import { formatInviteTarget, getInviteStatus } from '../CareCircle/inviteText';
-import { SubmitButton } from '../CareCircle/SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 
 interface InviteSheetProps {
   invite: Schemas['Invite'];

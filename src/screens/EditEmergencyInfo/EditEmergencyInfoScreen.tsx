@@ -18,8 +18,8 @@ import type { Schemas } from '../../services/api/types';
 import { getFirstName } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
 import { CircleGate } from '../CareCircle/CircleGate';
-import { markRefusedFields } from '../CareCircle/markRefusedFields';
-import { SubmitButton } from '../CareCircle/SubmitButton';
+import { markRefusedFields } from '../../utils/markRefusedFields';
+import { SubmitButton } from '../../components/SubmitButton';
 import { emergencyInfoSchema, MAX_LENGTHS } from './emergencyInfoSchema';
 
 const TITLE = 'Edit emergency info';

@@ -7,8 +7,8 @@ import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api/types';
 import { CircleGate } from '../CareCircle/CircleGate';
-import { markRefusedFields } from '../CareCircle/markRefusedFields';
-import { SubmitButton } from '../CareCircle/SubmitButton';
+import { markRefusedFields } from '../../utils/markRefusedFields';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useWearerForm, WearerFields } from '../CareCircle/WearerFields';
 
 const TITLE = 'Edit details';

@@ -11,7 +11,7 @@ import { useCreateInvite } from '../../hooks/useInvites';
 import type { Schemas } from '../../services/api/types';
 import { emailSchema, phoneSchema } from '../../utils/validation';
 import { RightsSwitches } from '../CareCircle/RightsSwitches';
-import { SubmitButton } from '../CareCircle/SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 
 const CHANNEL_OPTIONS = [
   { value: 'email', label: 'Email' },

@@ -16,7 +16,7 @@ import {
 import { getMemberStatus } from '../CareCircle/memberStatus';
 import { PersonHeading } from '../CareCircle/PersonHeading';
 import { RightsSwitches } from '../CareCircle/RightsSwitches';
-import { useAction } from '../CareCircle/useAction';
+import { useAction } from '../../hooks/useAction';
 import { RemoveMemberRow } from './RemoveMemberRow';
 
 const ROLE_OPTIONS = [

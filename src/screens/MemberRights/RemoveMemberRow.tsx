@@ -5,7 +5,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRemoveMember } from '../../hooks/useMembers';
 import type { Schemas } from '../../services/api/types';
 import { getFirstName } from '../../utils/names';
-import { useAction } from '../CareCircle/useAction';
+import { useAction } from '../../hooks/useAction';
 
 export function RemoveMemberRow({
   circle,

@@ -10,7 +10,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useTestAlert } from '../../hooks/useTestAlert';
 import { getFirstName } from '../../utils/names';
-import { useAction } from '../CareCircle/useAction';
+import { useAction } from '../../hooks/useAction';
 
 export function NotificationPermissionScreen() {
   const { permission } = useNotificationPermission();

@@ -11,9 +11,9 @@ import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorCode, type ApiErrorCode } from '../../services/api/ApiError';
 import type { Schemas } from '../../services/api/types';
-import { markRefusedFields } from '../CareCircle/markRefusedFields';
+import { markRefusedFields } from '../../utils/markRefusedFields';
 import { PairingFields, usePairingForm } from '../CareCircle/PairingFields';
-import { SubmitButton } from '../CareCircle/SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useEnterCircle } from '../CareCircle/useEnterCircle';
 import { useWearerForm, WearerFields } from '../CareCircle/WearerFields';
 

@@ -8,7 +8,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api/types';
 import { CircleGate } from '../CareCircle/CircleGate';
 import { PairingFields, usePairingForm } from '../CareCircle/PairingFields';
-import { SubmitButton } from '../CareCircle/SubmitButton';
+import { SubmitButton } from '../../components/SubmitButton';
 
 export function ReplaceWatchScreen({ route }: RootScreenProps<'ReplaceWatch'>) {
   return (

@@ -8,7 +8,7 @@ import type { Schemas } from '../../services/api/types';
 import { getFirstName } from '../../utils/names';
 import { formatDate } from '../../utils/time';
 import { formatImei } from '../CareCircle/formSchemas';
-import { useAction } from '../CareCircle/useAction';
+import { useAction } from '../../hooks/useAction';
 
 export function WatchGroup({ circle }: { circle: Schemas['Circle'] }) {
   const navigation = useNavigation();

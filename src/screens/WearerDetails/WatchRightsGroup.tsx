@@ -5,7 +5,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ConfirmOptions } from '../../platform/PlatformServices';
 import type { Schemas } from '../../services/api/types';
 import { getFirstName } from '../../utils/names';
-import { useAction } from '../CareCircle/useAction';
+import { useAction } from '../../hooks/useAction';
 
 type WatchRight = keyof Schemas['WatchRights'];
 

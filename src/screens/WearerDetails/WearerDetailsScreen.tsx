@@ -20,7 +20,7 @@ import {
 } from '../CareCircle/LeaveCircleRow';
 import { PersonHeading } from '../CareCircle/PersonHeading';
 import { formatTimeZone } from '../CareCircle/timeZones';
-import { useAction } from '../CareCircle/useAction';
+import { useAction } from '../../hooks/useAction';
 import { WatchGroup } from './WatchGroup';
 import { WatchRightsGroup } from './WatchRightsGroup';
 

@@ -1,5 +1,5 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { ApiError } from '../../services/api/ApiError';
+import { ApiError } from '../services/api/ApiError';
 
 /** Marks the fields that the server refused although the form's rules passed them. */
 export function markRefusedFields<Values extends FieldValues, Output>(

@@ -1,7 +1,7 @@
-import { useToast } from '../../components/Toast';
-import { usePlatform } from '../../contexts/PlatformContext';
-import type { ConfirmOptions } from '../../platform/PlatformServices';
-import { getErrorMessage } from '../../services/api/errorMessages';
+import { useToast } from '../components/Toast';
+import { usePlatform } from '../contexts/PlatformContext';
+import type { ConfirmOptions } from '../platform/PlatformServices';
+import { getErrorMessage } from '../services/api/errorMessages';
 
 /** Returns a function that runs `action`, after `confirmation` if given, and shows a failure. */
 export function useAction() {

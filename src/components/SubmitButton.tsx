@@ -1,9 +1,9 @@
-import { Button } from '../../components/Button';
-import type { IconName } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { getErrorCode, type ApiErrorCode } from '../../services/api/ApiError';
-import { getErrorMessage } from '../../services/api/errorMessages';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { Notice } from './Notice';
+import { useIsOffline } from '../hooks/useIsOffline';
+import { getErrorCode, type ApiErrorCode } from '../services/api/ApiError';
+import { getErrorMessage } from '../services/api/errorMessages';
 
 const NEXT_STEPS: Partial<Record<ApiErrorCode, string>> = {
   code_expired: 'Enter the code that the watch shows now.',
