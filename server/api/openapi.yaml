@@ -1155,7 +1155,7 @@ components:
           allOf: [{ $ref: '#/components/schemas/Fix' }]
           nullable: true
         newerFix:
-          description: A later position, until the alert is resolved.
+          description: Until the alert is resolved, the latest position if it is later than fix or if fix is null.
           allOf: [{ $ref: '#/components/schemas/Fix' }]
           nullable: true
         events: { type: array, items: { $ref: '#/components/schemas/AlertEvent' } }

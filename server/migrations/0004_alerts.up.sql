@@ -57,3 +57,11 @@ CREATE TABLE alert_events (
 CREATE INDEX ON alert_events (alert_id);
 CREATE INDEX ON alert_events (user_id);
 CREATE UNIQUE INDEX ON alert_events (alert_id, kind, user_id) WHERE kind IN ('sent', 'mailed', 'opened');
+
+-- The name of a deleted or absent user is empty.
+CREATE VIEW named_alerts AS
+SELECT alerts.*, wearers.name AS wearer_name, coalesce(handler.name, '') AS handler_name, coalesce(resolver.name, '') AS resolver_name
+FROM alerts
+JOIN wearers ON wearers.id = alerts.wearer_id
+LEFT JOIN users AS handler ON handler.id = alerts.handled_by_user_id
+LEFT JOIN users AS resolver ON resolver.id = alerts.resolved_by_user_id;

@@ -1,2 +1,0 @@
--- name: CountWearers :one
-SELECT count(*) FROM wearers;
