@@ -1,0 +1,49 @@
+// Command kinbell is the production server. docs/operations.md describes its settings.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
+	_ "time/tzdata" // The wearers' time zones must not depend on the host.
+
+	"kinbell.app/server/internal/config"
+	"kinbell.app/server/internal/postgres"
+)
+
+const usage = `usage:
+  kinbell [serve]                      apply pending migrations, then serve
+  kinbell migrate                      apply pending migrations
+  kinbell publish-terms VERSION FILE   publish the text of FILE as the current terms`
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// A second signal ends the process at once.
+	context.AfterFunc(ctx, stop)
+	if err := run(ctx, os.Args[1:]); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func run(ctx context.Context, arguments []string) error {
+	switch {
+	case len(arguments) == 0, len(arguments) == 1 && arguments[0] == "serve":
+		return serve(ctx)
+	case len(arguments) == 1 && arguments[0] == "migrate":
+		return migrate()
+	default:
+		return errors.New(usage)
+	}
+}
+
+func migrate() error {
+	settings, err := config.Load[config.Database](os.Environ())
+	if err != nil {
+		return err
+	}
+	return postgres.Migrate(settings.DatabaseURL)
+}
