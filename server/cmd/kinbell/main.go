@@ -10,6 +10,8 @@ import (
 	"syscall"
 	_ "time/tzdata" // The wearers' time zones must not depend on the host.
 
+	"kinbell.app/server/internal/account"
+	"kinbell.app/server/internal/clock"
 	"kinbell.app/server/internal/config"
 	"kinbell.app/server/internal/postgres"
 )
@@ -35,6 +37,8 @@ func run(ctx context.Context, arguments []string) error {
 		return serve(ctx)
 	case len(arguments) == 1 && arguments[0] == "migrate":
 		return migrate()
+	case len(arguments) == 3 && arguments[0] == "publish-terms":
+		return publishTerms(ctx, arguments[1], arguments[2])
 	default:
 		return errors.New(usage)
 	}
@@ -46,4 +50,25 @@ func migrate() error {
 		return err
 	}
 	return postgres.Migrate(settings.DatabaseURL)
+}
+
+func publishTerms(ctx context.Context, version, path string) error {
+	settings, err := config.Load[config.Database](os.Environ())
+	if err != nil {
+		return err
+	}
+	body, err := os.ReadFile(path)
+	if err != nil {
+		return fmt.Errorf("read the terms: %w", err)
+	}
+	db, err := postgres.Open(ctx, settings.DatabaseURL, 1)
+	if err != nil {
+		return err
+	}
+	defer db.Close()
+	if err := account.PublishTerms(ctx, db, clock.System{}.Now(), version, string(body)); err != nil {
+		return err
+	}
+	fmt.Printf("Published version %s of the terms.\n", version)
+	return nil
 }
