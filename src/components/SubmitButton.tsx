@@ -16,7 +16,8 @@ const NEXT_STEPS: Partial<Record<ApiErrorCode, string>> = {
 interface SubmitButtonProps {
   label: string;
   icon?: IconName;
-  onPress: () => Promise<void>;
+  variant?: 'primary' | 'danger';
+  onPress: () => unknown;
   isBusy: boolean;
   /** The failure of the last attempt. */
   error: unknown;
