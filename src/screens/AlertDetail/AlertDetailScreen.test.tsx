@@ -7,6 +7,7 @@ import {
   buildAlert,
   buildFix,
   DANIEL,
+  getMinutesAgo,
 } from '../../../dev/testing/alertFixtures';
 import { createFakePlatformServices } from '../../../dev/testing/fakePlatformServices';
 import { FakeServer } from '../../../dev/testing/FakeServer';
@@ -182,6 +183,18 @@ describe('the position', () => {
       expect.stringContaining('41.9,-87.7'),
     );
     expect(screen.getByText('41.87811, -87.62980')).toBeOnTheScreen();
+  });
+
+  test('a fix from long before the press is labelled as last known', async () => {
+    await renderAlert({
+      fix: null,
+      newerFix: buildFix({ takenAt: getMinutesAgo(25.5) }),
+    });
+
+    expect(screen.getByText('Last known')).toBeOnTheScreen();
+    expect(
+      screen.getByText('GPS · within 8 m · 25 min before the press'),
+    ).toBeOnTheScreen();
   });
 
   test('coordinates show without a map', async () => {

@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds, isBefore } from 'date-fns';
 import { secondsInMinute } from 'date-fns/constants';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
@@ -64,12 +64,15 @@ export function AlertLocationCard({ alert }: { alert: Schemas['Alert'] }) {
       </RowGroup>
     );
   }
+  // Without a fix near the press, the server sends the last one that it has, however old.
+  const isLastKnown = !fix && isBefore(latestFix.takenAt, alert.pressedAt);
+  const currentTone = alert.status === 'open' ? 'alert' : 'normal';
   return (
     <RowGroup>
       <FixMap
         fix={latestFix}
         wearerName={alert.wearerName}
-        tone={alert.status === 'open' ? 'alert' : 'normal'}
+        tone={isLastKnown ? 'stale' : currentTone}
         style={styles.map}
       />
       {newerFix && (
@@ -77,9 +80,17 @@ export function AlertLocationCard({ alert }: { alert: Schemas['Alert'] }) {
           title={formatCoordinates(newerFix)}
           subtitle={joinDetails(
             describeFixQuality(newerFix),
-            formatRelativeTime(newerFix.takenAt, now),
+            isLastKnown
+              ? describeFixTime(newerFix, alert.pressedAt)
+              : formatRelativeTime(newerFix.takenAt, now),
           )}
-          detail={<Badge tone="primary" label="Newer" />}
+          detail={
+            isLastKnown ? (
+              <Badge tone="warning" label="Last known" />
+            ) : (
+              <Badge tone="primary" label="Newer" />
+            )
+          }
         />
       )}
       {fix && (

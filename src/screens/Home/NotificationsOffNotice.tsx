@@ -6,7 +6,7 @@ import { getFirstName } from '../../utils/names';
 export function NotificationsOffNotice({
   circle,
 }: {
-  circle: Schemas['Circle'];
+  circle?: Schemas['Circle'];
 }) {
   const { permission, enableNotifications } = useNotificationPermission();
   if (!permission || permission.isGranted) return null;
@@ -16,7 +16,11 @@ export function NotificationsOffNotice({
       tone="danger"
       icon="bell-off-outline"
       title="Notifications are off"
-      message={`You won’t hear ${getFirstName(circle.name)}’s ${circle.rights.alerts ? 'alerts' : 'updates'}.`}
+      message={
+        circle
+          ? `You won’t hear ${getFirstName(circle.name)}’s ${circle.rights.alerts ? 'alerts' : 'updates'}.`
+          : 'You won’t hear alerts on this phone.'
+      }
       action={{
         label: permission.canAskAgain ? 'Turn on' : 'Settings',
         onPress: () => void enableNotifications(),
