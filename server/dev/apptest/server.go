@@ -142,6 +142,11 @@ func (s *Server) ListCommands(commandType command.Type) []command.Command {
 	return slices.DeleteFunc(s.Commands.List(), func(sent command.Command) bool { return sent.Type != commandType })
 }
 
+// ReportTo makes later failures go to t. A fuzz target calls it to reuse one server for all inputs.
+func (e *Environment) ReportTo(t testing.TB) {
+	e.t = t
+}
+
 // ExecSQL runs a statement on the test database.
 func (e *Environment) ExecSQL(sql string, arguments ...any) {
 	e.t.Helper()

@@ -13,6 +13,7 @@ WITH repeated AS (
         @mail_due_at::timestamptz, @reminder_due_at::timestamptz, (
             SELECT battery_pct FROM vitals_reports
             WHERE wearer_id = @wearer_id AND reported_at BETWEEN @battery_since::timestamptz AND @pressed_at
+              AND reported_at >= (SELECT coalesce(watch_replaced_at, '-infinity') FROM wearers WHERE wearers.id = @wearer_id)
             ORDER BY reported_at DESC LIMIT 1
         )
     WHERE NOT EXISTS (SELECT FROM repeated)

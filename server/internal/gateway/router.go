@@ -80,7 +80,7 @@ func (r *Router) HandleRecord(ctx context.Context, record Record) (api.WatchReco
 // recordTime is sentTime, or the receipt time if sentTime is in the future.
 func (r *Router) parseRecordTime(field, text string) (sentTime, recordTime time.Time, err error) {
 	sentTime, err = parseTime(text)
-	if err != nil {
+	if err != nil || sentTime.Year() < 1 {
 		return sentTime, sentTime, apperror.NewInvalidField(field, "must be an RFC 3339 time, got %.40q", text)
 	}
 	if now := r.Clock.Now(); sentTime.After(now) {

@@ -24,6 +24,7 @@ func newNormalizer(phoneRegion string) *mold.Transformer {
 		},
 	}
 	normalizer := mold.New()
+	normalizer.SetTagName("mod")
 	for tag, modify := range modifiers {
 		normalizer.Register(tag, func(_ context.Context, level mold.FieldLevel) error {
 			if field := level.Field(); field.Kind() == reflect.String {
