@@ -15,10 +15,9 @@ import (
 	"kinbell.app/server/internal/command"
 	"kinbell.app/server/internal/outbox"
 	"kinbell.app/server/internal/postgres"
+	"kinbell.app/server/internal/vitals"
 	"kinbell.app/server/internal/wearer"
 )
-
-const firstConnectivityCheckDelay = 60 * time.Minute
 
 type confirmPairingPayload struct {
 	WearerID   uuid.UUID `json:"wearerId"`
@@ -37,7 +36,7 @@ func (s *Service) ReplaceWatch(ctx context.Context, userID, wearerID uuid.UUID, 
 		if err := s.detachWatch(ctx, tx, locked); err != nil {
 			return err
 		}
-		return s.attachWatch(ctx, tx, wearerID, credentials)
+		return s.attachWatch(ctx, tx, wearerID, credentials, s.Clock.Now())
 	})
 	if err != nil {
 		return api.Circle{}, err
@@ -56,13 +55,13 @@ func (s *Service) DisconnectWatch(ctx context.Context, userID, wearerID uuid.UUI
 	return s.Get(ctx, userID, wearerID)
 }
 
-func (s *Service) attachWatch(ctx context.Context, tx *postgres.Tx, wearerID uuid.UUID, credentials api.PairingCredentials) error {
+// attachWatch needs now to equal created_at for the first watch: a later paired_at marks a replacement.
+func (s *Service) attachWatch(ctx context.Context, tx *postgres.Tx, wearerID uuid.UUID, credentials api.PairingCredentials, now time.Time) error {
 	if err := s.pairings.Consume(ctx, tx, credentials); err != nil {
 		return err
 	}
-	now := s.Clock.Now()
 	err := circledb.New(tx).AttachWatch(ctx, circledb.AttachWatchParams{
-		ID: wearerID, IMEI: credentials.IMEI, PairedAt: now, ConnectivityCheckAt: now.Add(firstConnectivityCheckDelay),
+		ID: wearerID, IMEI: credentials.IMEI, PairedAt: now, ConnectivityCheckAt: now.Add(vitals.OfflineThreshold),
 	})
 	if err != nil {
 		return fmt.Errorf("attach watch: %w", err)

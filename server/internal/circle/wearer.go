@@ -40,7 +40,7 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, clientAddress st
 		if err != nil {
 			return fmt.Errorf("insert membership: %w", err)
 		}
-		if err := s.attachWatch(ctx, tx, wearerID, credentials); err != nil {
+		if err := s.attachWatch(ctx, tx, wearerID, credentials, now); err != nil {
 			return err
 		}
 		return PublishUpdate(ctx, tx, wearerID)
