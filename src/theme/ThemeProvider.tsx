@@ -8,6 +8,7 @@ import {
   lightColors,
   type Colors,
 } from './colors';
+import { ReducedMotionProvider } from './ReducedMotionProvider';
 
 const LARGE_TEXT_SCALE = 1.3;
 const NARROW_WIDTH = 360;
@@ -56,7 +57,11 @@ export function ThemeProvider({ fontScale = 1, children }: ThemeProviderProps) {
     () => createTheme(isDark, fontScale, isLargeText, isNarrow),
     [isDark, fontScale, isLargeText, isNarrow],
   );
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return (
+    <ThemeContext value={theme}>
+      <ReducedMotionProvider>{children}</ReducedMotionProvider>
+    </ThemeContext>
+  );
 }
 
 export function useTheme(): Theme {

@@ -7,4 +7,4 @@ export { fontFamilies, getMaxScale, getTextStyle } from './typography';
 export type { FontWeight, TextVariant } from './typography';
 export { useAppFonts } from './useAppFonts';
 export { useNavigationTheme } from './useNavigationTheme';
-export { useReducedMotion } from './useReducedMotion';
+export { useReducedMotion } from './ReducedMotionProvider';
