@@ -37,12 +37,13 @@ func TestInspect_ReadsFormatAndDuration(t *testing.T) {
 	}
 }
 
-func TestInspect_RefusesTruncatedStream(t *testing.T) {
+// MP3 and ADTS declare no length, so a cut between two frames gives a valid shorter clip.
+func TestInspect_RefusesFileCutInsideFrame(t *testing.T) {
 	for fileName := range contentTypes {
 		t.Run(fileName, func(t *testing.T) {
 			data := readTestFile(t, fileName)
 
-			_, err := audio.Inspect(data[:len(data)*2/3])
+			_, err := audio.Inspect(data[:len(data)*2/3+1])
 
 			require.ErrorContains(t, err, "invalid_request: audio is a truncated or damaged")
 		})

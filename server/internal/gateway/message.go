@@ -2,6 +2,7 @@ package gateway
 
 import (
 	"context"
+	"encoding/base64"
 
 	"github.com/google/uuid"
 
@@ -11,10 +12,9 @@ import (
 )
 
 type messagePayload struct {
-	Text string `json:"text"`
-	// Audio is decoded from standard base64 by encoding/json.
-	Audio []byte `json:"audioBase64" mod:"-" validate:"-"`
-	At    string `json:"at" validate:"required"`
+	Text        string `json:"text"`
+	AudioBase64 string `json:"audioBase64"`
+	At          string `json:"at" validate:"required"`
 }
 
 type messageStatusPayload struct {
@@ -32,20 +32,28 @@ func (r *Router) handleMessage(ctx context.Context, record Record) (api.WatchRec
 		return api.WatchRecordResult{}, err
 	}
 	origin := message.Record{IMEI: record.IMEI, SentTime: sentTime, RecordTime: recordTime}
-	hasText, hasBase64, hasPart := payload.Text != "", len(payload.Audio) > 0, len(record.Audio) > 0
+	hasText, hasBase64, hasPart := payload.Text != "", payload.AudioBase64 != "", len(record.Audio) > 0
 
 	var messageID uuid.UUID
 	switch {
 	case hasText && !hasBase64 && !hasPart:
 		messageID, err = r.Messages.ReceiveText(ctx, origin, payload.Text)
 	case hasBase64 && !hasText && !hasPart:
-		messageID, err = r.Messages.ReceiveAudio(ctx, origin, payload.Audio)
+		messageID, err = r.receiveBase64Audio(ctx, origin, payload.AudioBase64)
 	case hasPart && !hasText && !hasBase64:
 		messageID, err = r.Messages.ReceiveAudio(ctx, origin, record.Audio)
 	default:
 		err = apperror.NewInvalidField("payload", "must have exactly one of text, audioBase64 and an audio part")
 	}
 	return api.WatchRecordResult{MessageID: &messageID}, err
+}
+
+func (r *Router) receiveBase64Audio(ctx context.Context, origin message.Record, encoded string) (uuid.UUID, error) {
+	data, err := base64.StdEncoding.DecodeString(encoded)
+	if err != nil {
+		return uuid.Nil, apperror.NewInvalidField("audioBase64", "must be standard base64: %s", err)
+	}
+	return r.Messages.ReceiveAudio(ctx, origin, data)
 }
 
 func (r *Router) handleDelivered(ctx context.Context, record Record) (api.WatchRecordResult, error) {
