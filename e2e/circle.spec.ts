@@ -167,6 +167,33 @@ test('a replacement watch raises alerts in the same circle', async ({
   await expect(getButton(page, /Emergency: Rose/)).toBeVisible();
 });
 
+test('a tapped alert opens after a refused session is signed in again', async ({
+  openApp,
+}) => {
+  const circle = await createTestCircle();
+  const page = await openApp({ user: circle.admin, showsPushes: true });
+  await expect(getVisibleText(page, 'No open alerts')).toBeVisible();
+  await postSosRecord(circle.imei);
+  await expect(
+    getVisibleText(page, 'Nobody is handling this yet.'),
+  ).toBeVisible();
+  const refuseOnce = (path: string, code: string) =>
+    page.route(
+      `${API_URL}${path}`,
+      route => route.fulfill({ status: 401, json: { code, message: code } }),
+      { times: 1 },
+    );
+  await refuseOnce('/alerts/*', 'unauthorized');
+  await refuseOnce('/auth/refresh', 'invalid_refresh_token');
+
+  await getButton(page, /^Notification: /).click();
+  await getField(page, 'Email').fill(circle.admin.email);
+  await getField(page, 'Password').fill(circle.admin.password);
+  await getButton(page, 'Sign in').click();
+
+  await expect(getButton(page, /^I.m handling this$/)).toBeVisible();
+});
+
 test('the selected wearer survives a restart without the server', async ({
   openApp,
 }) => {

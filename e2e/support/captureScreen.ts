@@ -6,6 +6,8 @@ import {
 } from '../../dev/preview/previewSettings';
 
 const LAYOUT_DELAY_MS = 300;
+const HIDE_RELOAD_BADGE_STYLE =
+  '.__expo_fast_refresh { display: none !important; }';
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
 const BASE_VARIANT = {
@@ -71,7 +73,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       continue;
     }
     await applyVariant(page, variant);
-    await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
+    await page.screenshot({
+      path: `screenshots/${name}.${variantName}.png`,
+      style: HIDE_RELOAD_BADGE_STYLE,
+    });
     if (variant.isScanned) {
       expect
         .soft(

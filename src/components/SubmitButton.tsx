@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Notice } from './Notice';
@@ -23,6 +25,18 @@ interface SubmitButtonProps {
   error: unknown;
 }
 
+function useIsKeyboardOpen(): boolean {
+  const [isOpen, setIsOpen] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsOpen(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return isOpen;
+}
+
 /** A form's main button, under the reason why it failed or is disabled. */
 export function SubmitButton({
   error,
@@ -30,29 +44,32 @@ export function SubmitButton({
   ...buttonProps
 }: SubmitButtonProps) {
   const isOffline = useIsOffline();
+  // Above an open keyboard, the error would leave a small phone no room for the fields.
+  const isKeyboardOpen = useIsKeyboardOpen();
   const code = getErrorCode(error);
+
+  const submitForm = () => {
+    Keyboard.dismiss();
+    onPress();
+  };
+
   return (
     <>
-      {isOffline ? (
+      {isOffline && (
         <Notice
           tone="warning"
           icon="cloud-off-outline"
           message="You’re offline. Connect to continue."
         />
-      ) : (
-        Boolean(error) && (
-          <Notice
-            tone="danger"
-            title={getErrorMessage(error)}
-            message={code && NEXT_STEPS[code]}
-          />
-        )
       )}
-      <Button
-        {...buttonProps}
-        isDisabled={isOffline}
-        onPress={() => void onPress()}
-      />
+      {Boolean(error) && !isOffline && !isKeyboardOpen && (
+        <Notice
+          tone="danger"
+          title={getErrorMessage(error)}
+          message={code && NEXT_STEPS[code]}
+        />
+      )}
+      <Button {...buttonProps} isDisabled={isOffline} onPress={submitForm} />
     </>
   );
 }

@@ -8,6 +8,9 @@ import { useNotificationPermissionQuery } from './useNotificationPermission';
 
 const MAX_RETRY_COUNT = 2;
 
+/** Mutations in this scope run in order, so an older report cannot overwrite a newer one. */
+export const DEVICE_SCOPE = { id: 'device' };
+
 /**
  * Reports the push token and the permission after each read of the permission
  * (launch, foreground, reconnect, prompt) and after each token rotation.
@@ -35,8 +38,7 @@ export function useDeviceRegistration(): void {
       });
     },
     retry: MAX_RETRY_COUNT,
-    // Reports run in order, so an older permission cannot overwrite a newer one.
-    scope: { id: 'device' },
+    scope: DEVICE_SCOPE,
   });
 
   // Fetching a token fires this listener too; an unchanged value causes no render.

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../contexts/ServicesContext';
+import { DEVICE_SCOPE } from './useDeviceRegistration';
 
 /** Pushes a test alert to the user's own phones through the alert channel. */
 export function useTestAlert() {
@@ -7,6 +8,8 @@ export function useTestAlert() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => api.post('/me/test-alert'),
+    // Waits for the report of a permission that was just granted.
+    scope: DEVICE_SCOPE,
     // Each circle's summary holds the setup checklist.
     onSuccess: () =>
       queryClient.invalidateQueries({

@@ -9,7 +9,7 @@ import {
 
 interface PendingDestination {
   destination: Destination | undefined;
-  clearDestination(): void;
+  setDestination(destination: Destination | undefined): void;
 }
 
 const [PendingDestinationContext, usePendingDestination] =
@@ -37,10 +37,7 @@ export function PendingDestinationProvider({ children }: PropsWithChildren) {
     [links],
   );
 
-  const value = useMemo(
-    () => ({ destination, clearDestination: () => setDestination(undefined) }),
-    [destination],
-  );
+  const value = useMemo(() => ({ destination, setDestination }), [destination]);
 
   return (
     <PendingDestinationContext value={value}>

@@ -72,6 +72,27 @@ it('keeps a tapped alert until the terms are accepted', async () => {
   await waitForRoute('AlertDetail');
 });
 
+it('returns to a tapped alert after terms that were found only by opening it', async () => {
+  const server = new FakeServer().refuse(
+    'get',
+    '/alerts/{id}',
+    403,
+    'terms_required',
+  );
+  const { platform } = await renderWithProviders(<RootNavigator />, { server });
+  await waitForRoute('Home');
+  await act(async () => platform.tapNotification(ALERT_PUSH));
+  await waitForRoute('Terms');
+
+  server
+    .refuse('get', '/alerts/{id}', 404, 'not_found')
+    .respond('get', '/me', buildUser());
+  await setServerReachable(server, false);
+  await setServerReachable(server, true);
+
+  await waitForRoute('AlertDetail');
+});
+
 it('opens the thread of another circle from its push', async () => {
   const circles = [
     buildCircle(),

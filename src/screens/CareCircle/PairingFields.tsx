@@ -23,6 +23,7 @@ export function usePairingForm() {
 }
 
 function ImeiField({ value, onChangeText, ...props }: TextFieldProps) {
+  const { isLargeText } = useTheme();
   return (
     <TextField
       {...props}
@@ -31,6 +32,7 @@ function ImeiField({ value, onChangeText, ...props }: TextFieldProps) {
       value={value}
       onChangeText={text => onChangeText?.(formatImei(text))}
       trailing={
+        !isLargeText &&
         imeiSchema.safeParse(value).success && (
           <Icon name="check-circle" color="success" />
         )

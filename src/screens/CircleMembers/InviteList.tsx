@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Badge } from '../../components/Badge';
+
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -54,17 +54,9 @@ export function InviteList({ circle }: { circle: Schemas['Circle'] }) {
                       formatInviteCode(invite.code),
                       formatTimeLeft(invite, now),
                     )
-                  : undefined
+                  : capitalize(status)
               }
-              detail={
-                !isPending && (
-                  <Badge
-                    label={capitalize(status)}
-                    tone={status === 'expired' ? 'warning' : 'neutral'}
-                  />
-                )
-              }
-              hasChevron={isPending}
+              subtitleColor={status === 'expired' ? 'warning' : 'textSecondary'}
               onPress={
                 status === 'revoked'
                   ? undefined

@@ -96,10 +96,10 @@ export function CirclesList({ isRoot, inviteCode }: CirclesListProps) {
 }
 
 function Introduction() {
-  const { isNarrow, isLargeText } = useTheme();
+  const { isNarrow } = useTheme();
   return (
     <View style={styles.introduction}>
-      {!isNarrow && !isLargeText && <CircleIllustration />}
+      {!isNarrow && <CircleIllustration />}
       <Text role="heading" variant="headline" color="primary" align="center">
         Pair a watch or accept an invitation
       </Text>

@@ -7,12 +7,14 @@ import { FormField } from '../../components/FormField';
 import { useAcceptInvite } from '../../hooks/useCircleMutations';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../services/api/errorMessages';
+import { useTheme } from '../../theme';
 import { inviteCodeSchema } from '../CareCircle/formSchemas';
 import { useEnterCircle } from '../CareCircle/useEnterCircle';
 
 const joinSchema = z.object({ code: inviteCodeSchema });
 
 export function JoinCircleCard({ initialCode = '' }: { initialCode?: string }) {
+  const { isLargeText } = useTheme();
   const isOffline = useIsOffline();
   const acceptInvite = useAcceptInvite();
   const enterCircle = useEnterCircle();
@@ -34,7 +36,7 @@ export function JoinCircleCard({ initialCode = '' }: { initialCode?: string }) {
         control={form.control}
         name="code"
         label="Have an invite code?"
-        placeholder="8 letters and numbers"
+        placeholder={isLargeText ? '8 characters' : '8 letters and numbers'}
         hint={isOffline ? 'Connect to the internet to join.' : undefined}
         autoCapitalize="characters"
         autoCorrect={false}

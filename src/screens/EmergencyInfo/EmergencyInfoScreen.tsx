@@ -67,7 +67,7 @@ function EmergencyInfo({ circle }: { circle: Schemas['Circle'] }) {
       header={
         <BackHeader
           title={TITLE}
-          subtitle={`${circle.name}, born in ${circle.birthYear}`}
+          subtitle={circle.name}
           trailing={
             isAdmin && (
               <IconButton
@@ -134,6 +134,11 @@ function EmergencyInfo({ circle }: { circle: Schemas['Circle'] }) {
                 />
               </RowGroup>
               <RowGroup label="Health">
+                <InfoEntry
+                  icon="cake-variant-outline"
+                  label="Year of birth"
+                  value={String(circle.birthYear)}
+                />
                 <InfoEntry
                   icon="heart-pulse"
                   label="Conditions"

@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/StateViews';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api/types';
+import { useTheme } from '../../theme';
 import { CircleGate } from '../CareCircle/CircleGate';
 import { InviteCodeCard, useInviteSharing } from '../CareCircle/InviteCodeCard';
 import { formatInviteTarget } from '../CareCircle/inviteText';
@@ -28,6 +30,7 @@ export function InviteScreen({ route }: RootScreenProps<'Invite'>) {
 
 function Invite({ circle }: { circle: Schemas['Circle'] }) {
   const navigation = useNavigation();
+  const { isNarrow, isLargeText } = useTheme();
   const { textInvite } = useInviteSharing(circle.name);
   const [invite, setInvite] = useState<Schemas['Invite']>();
   const header = <BackHeader title={TITLE} subtitle={circle.name} />;
@@ -47,6 +50,17 @@ function Invite({ circle }: { circle: Schemas['Circle'] }) {
 
   const target = formatInviteTarget(invite);
   const isEmail = invite.channel === 'email';
+  const outcome = isEmail
+    ? ({
+        icon: 'email-check',
+        title: 'Invitation sent',
+        message: `This code is on its way to ${target}.`,
+      } as const)
+    : ({
+        icon: 'message-text',
+        title: 'Invitation ready',
+        message: `Text this code to ${target}.`,
+      } as const);
   return (
     <Screen
       header={header}
@@ -61,16 +75,11 @@ function Invite({ circle }: { circle: Schemas['Circle'] }) {
         </>
       }
     >
-      <EmptyState
-        icon={isEmail ? 'email-check' : 'message-text'}
-        tone="success"
-        title={isEmail ? 'Invitation sent' : 'Invitation ready'}
-        message={
-          isEmail
-            ? `This code is on its way to ${target}.`
-            : `Text this code to ${target}.`
-        }
-      />
+      {isNarrow || isLargeText ? (
+        <Notice tone="success" {...outcome} />
+      ) : (
+        <EmptyState tone="success" {...outcome} />
+      )}
       <Card>
         <InviteCodeCard invite={invite} wearerName={circle.name} />
         {!isEmail && (

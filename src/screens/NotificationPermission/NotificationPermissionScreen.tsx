@@ -92,12 +92,16 @@ function GrantedView() {
           <Button
             label="Send me a test alert"
             icon="bell-ring-outline"
-            variant="secondary"
+
             isBusy={testAlert.isPending}
             isDisabled={isOffline}
             onPress={() => runAction(sendTestAlert)}
           />
-          <Button label="Done" onPress={() => navigation.goBack()} />
+          <Button
+            label="Done"
+            variant="text"
+            onPress={() => navigation.goBack()}
+          />
         </>
       }
     >

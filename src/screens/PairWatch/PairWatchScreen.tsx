@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -11,6 +12,7 @@ import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorCode, type ApiErrorCode } from '../../services/api/ApiError';
 import type { Schemas } from '../../services/api/types';
+import { spacing } from '../../theme';
 import { markRefusedFields } from '../../utils/markRefusedFields';
 import { PairingFields, usePairingForm } from '../CareCircle/PairingFields';
 import { SubmitButton } from '../../components/SubmitButton';
@@ -96,13 +98,19 @@ export function PairWatchScreen({ navigation }: RootScreenProps<'PairWatch'>) {
         />
       }
     >
-      <Text role="heading" variant="headline" color="primary" align="center">
-        Who wears the watch?
-      </Text>
-      <Text color="textSecondary" align="center">
-        You’ll be the admin of their Care Circle.
-      </Text>
+      <View style={styles.introduction}>
+        <Text role="heading" variant="headline" color="primary" align="center">
+          Who wears the watch?
+        </Text>
+        <Text color="textSecondary" align="center">
+          You’ll be the admin of their Care Circle.
+        </Text>
+      </View>
       <WearerFields form={wearerForm} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, paddingVertical: spacing.md },
+});
