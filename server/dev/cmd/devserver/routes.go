@@ -2,17 +2,14 @@ package main
 
 import (
 	"encoding/json"
-	"fmt"
 	"net/http"
 	"slices"
-	"sync"
 	"time"
 
 	"github.com/rs/cors"
 
 	"kinbell.app/server/dev/fake"
 	"kinbell.app/server/internal/api"
-	"kinbell.app/server/internal/app"
 	"kinbell.app/server/internal/apperror"
 )
 
@@ -21,17 +18,6 @@ const (
 	maxBodyBytes      = 64 << 10
 )
 
-type devServer struct {
-	app      *app.App
-	state    stateStore
-	pushes   fake.PushSender
-	mails    fake.MailSender
-	commands fake.CommandSender
-
-	clock      *fake.Clock
-	clockMutex sync.Mutex
-}
-
 func (s *devServer) createHandler() http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", s.app.Handler)
@@ -39,6 +25,7 @@ func (s *devServer) createHandler() http.Handler {
 	mux.Handle("GET /dev/mail", jsonHandler(func(*http.Request) (any, error) { return s.mails.List(), nil }))
 	mux.Handle("GET /dev/commands", jsonHandler(func(*http.Request) (any, error) { return s.commands.List(), nil }))
 	mux.Handle("POST /dev/clock/advance", jsonHandler(s.handleClockAdvance))
+	s.simulator.RegisterRoutes(mux, s)
 
 	// The browser preview has another origin. A phone needs no CORS, so production has none.
 	return cors.New(cors.Options{
@@ -64,7 +51,7 @@ func (s *devServer) handleClockAdvance(r *http.Request) (any, error) {
 	if body.Seconds == nil || *body.Seconds < 0 || *body.Seconds > maxAdvanceSeconds {
 		return nil, apperror.NewInvalidField("seconds", "must be between 0 and %d", maxAdvanceSeconds)
 	}
-	err := s.advanceClock(r.Context(), time.Duration(*body.Seconds*float64(time.Second)))
+	err := s.AdvanceClock(r.Context(), time.Duration(*body.Seconds*float64(time.Second)))
 	return map[string]time.Time{"now": s.clock.Now()}, err
 }
 
@@ -83,12 +70,12 @@ func (handle jsonHandler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	w.Header().Set("Content-Type", "application/json")
 	w.Header().Set("Cache-Control", "no-store")
 	if err != nil {
-		status, code := http.StatusInternalServerError, api.ErrorCodeUnavailable
+		status, code := http.StatusInternalServerError, api.ErrorCodeInternalError
 		if apperror.HasCode(err, api.ErrorCodeInvalidRequest) {
 			status, code = http.StatusBadRequest, api.ErrorCodeInvalidRequest
 		}
 		w.WriteHeader(status)
-		result = api.Error{Code: code, Message: fmt.Sprint(err)}
+		result = api.Error{Code: code, Message: err.Error()}
 	}
 	// Encoding fails only if the client has disconnected.
 	_ = json.NewEncoder(w).Encode(result)
