@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"runtime"
 	"time"
 
 	"golang.org/x/crypto/bcrypt"
@@ -30,10 +29,10 @@ type passwordHasher struct {
 	pending *semaphore.Weighted
 }
 
-func newPasswordHasher(cost int) *passwordHasher {
+func newPasswordHasher(cost, processorCount int) *passwordHasher {
 	return &passwordHasher{
 		cost:    cost,
-		running: semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/processorsPerHash))),
+		running: semaphore.NewWeighted(int64(max(1, processorCount/processorsPerHash))),
 		pending: semaphore.NewWeighted(maxPendingHashes),
 	}
 }

@@ -1,5 +1,7 @@
--- name: InsertReset :exec
-INSERT INTO password_resets (token_hash, user_id, expires_at) VALUES (@token_hash, @user_id, @expires_at);
+-- name: InsertReset :one
+INSERT INTO password_resets (token_hash, user_id, expires_at)
+SELECT @token_hash, users.id, @expires_at FROM users WHERE users.email = @email FOR KEY SHARE
+RETURNING user_id;
 
 -- name: GetResetUser :one
 SELECT users.id, users.email

@@ -3,6 +3,7 @@ package account
 
 import (
 	"context"
+	"runtime"
 
 	"kinbell.app/server/internal/account/accountdb"
 	"kinbell.app/server/internal/circle"
@@ -34,7 +35,7 @@ func NewService(dependencies infra.Dependencies, config Config, circles *circle.
 	return &Service{
 		Dependencies: dependencies,
 		publicURL:    config.PublicURL,
-		hasher:       newPasswordHasher(config.BcryptCost),
+		hasher:       newPasswordHasher(config.BcryptCost, runtime.GOMAXPROCS(0)),
 		tokens:       tokenCodec{secret: []byte(config.JWTSecret), clock: dependencies.Clock},
 		circles:      circles,
 		devices:      devices,

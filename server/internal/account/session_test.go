@@ -10,17 +10,8 @@ import (
 
 	"kinbell.app/server/dev/apptest"
 	"kinbell.app/server/internal/api"
+	"kinbell.app/server/internal/push"
 )
-
-const day = 24 * time.Hour
-
-func postRefresh(server *apptest.Server, refreshToken string) apptest.Response {
-	return server.Request(http.MethodPost, "/auth/refresh", apptest.JSON{"refreshToken": refreshToken}, nil)
-}
-
-func getProfile(server *apptest.Server, accessToken string) apptest.Response {
-	return server.Request(http.MethodGet, "/me", nil, http.Header{"Authorization": {"Bearer " + accessToken}})
-}
 
 func TestAuthenticate_AccessTokenExpiresAfter15Minutes(t *testing.T) {
 	server := apptest.StartServer(t)
@@ -102,4 +93,69 @@ func TestRefreshSession_ExpiresAfter180DaysWithoutUse(t *testing.T) {
 
 	postRefresh(server, session.RefreshToken).RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidRefreshToken)
 	require.Zero(t, server.CountRows("sessions"))
+}
+
+func TestSessionRetention_ExpiredSessionKeepsAlertPushes(t *testing.T) {
+	server := apptest.StartServer(t)
+	circle := server.CreateCircle()
+	server.AdvanceClock(181 * day)
+	require.Zero(t, server.CountRows("sessions"))
+
+	circle.PostSOSRecord()
+
+	require.Len(t, circle.Admin.ListPushes(push.TypeAlertNew), 1)
+}
+
+func TestSignOut_EndsAccessSocketAndPushesOfThatSessionOnly(t *testing.T) {
+	server := apptest.StartServer(t)
+	circle := server.CreateCircle()
+	session, otherSession := circle.Admin.GetSession(), createSecondSession(server, circle.Admin)
+	socket := circle.Admin.OpenSocketOn(server.StartInstance())
+
+	postSignOut(server, session.RefreshToken).RequireSuccess()
+
+	requireSessionEnded(server, session)
+	socket.RequireClosed()
+	getProfile(server, otherSession.AccessToken).RequireSuccess()
+	circle.PostSOSRecord()
+	require.Empty(t, circle.Admin.ListPushes(push.TypeAlertNew))
+	require.Len(t, server.ListPushes(push.TypeAlertNew), 1)
+}
+
+func TestSignOut_AcceptsASupersededAndExpiredRefreshToken(t *testing.T) {
+	server := apptest.StartServer(t)
+	first := server.CreateUser("Anna").GetSession()
+	latest := first
+	for range 2 {
+		server.AdvanceClock(100 * day)
+		latest = apptest.Decode[api.Session](postRefresh(server, latest.RefreshToken))
+	}
+
+	postSignOut(server, first.RefreshToken).RequireSuccess()
+
+	requireSessionEnded(server, latest)
+	require.Zero(t, server.CountRows("devices"))
+}
+
+func TestSignOut_RepeatedCallLeavesOtherSocketsOpen(t *testing.T) {
+	server := apptest.StartServer(t)
+	user := server.CreateUser("Anna")
+	endedSession := createSecondSession(server, user)
+	firstSocket := user.OpenSocket()
+	postSignOut(server, endedSession.RefreshToken).RequireSuccess()
+	firstSocket.RequireClosed()
+	socket := user.OpenSocket()
+
+	postSignOut(server, endedSession.RefreshToken).RequireSuccess()
+
+	require.Empty(t, socket.ReadPublishedFrames())
+}
+
+func TestSignOut_RefusesAnAccessToken(t *testing.T) {
+	server := apptest.StartServer(t)
+	session := server.SignUp("Anna").GetSession()
+
+	postSignOut(server, session.AccessToken).RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidRefreshToken)
+
+	getProfile(server, session.AccessToken).RequireSuccess()
 }

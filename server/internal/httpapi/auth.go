@@ -20,3 +20,7 @@ func (h *handlers) RefreshSession(ctx context.Context, request RefreshSessionReq
 func (h *handlers) SignOut(ctx context.Context, request SignOutRequestObject) (SignOutResponseObject, error) {
 	return SignOut204Response{}, h.Accounts.SignOut(ctx, request.Body.RefreshToken)
 }
+
+func (h *handlers) RequestPasswordReset(ctx context.Context, request RequestPasswordResetRequestObject) (RequestPasswordResetResponseObject, error) {
+	return RequestPasswordReset204Response{}, h.Accounts.RequestPasswordReset(ctx, request.Body.Email, getClientAddress(ctx))
+}
