@@ -1,12 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { getCircleKey } from '../services/cache/queryKeys';
+
+import { invalidatePlannerDays } from './usePlanner';
 import { useRealtimeEvent } from './useRealtime';
 
 export function usePlannerEvents(): void {
   const queryClient = useQueryClient();
-  useRealtimeEvent('task:update', ({ wearerId }) => {
-    void queryClient.invalidateQueries({
-      queryKey: getCircleKey(wearerId, 'planner'),
-    });
-  });
+  useRealtimeEvent('task:update', ({ wearerId }) =>
+    invalidatePlannerDays(queryClient, wearerId),
+  );
 }

@@ -1,0 +1,132 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { IconSquare } from '../../components/IconSquare';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Schemas } from '../../services/api/types';
+import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
+import {
+  formatRepeat,
+  TASK_CATEGORIES,
+  type DisplayStatus,
+} from '../../utils/planner';
+import { joinDetails } from '../../utils/text';
+import { formatWallClockTime } from '../../utils/time';
+
+const statusBadges: Record<DisplayStatus, ComponentProps<typeof Badge>> = {
+  done: { label: 'Done', tone: 'success', icon: 'check' },
+  missed: { label: 'Missed', tone: 'warning' },
+  pending: { label: 'Pending' },
+  unknown: { label: 'No update' },
+};
+
+interface OccurrenceRowProps {
+  occurrence: Schemas['Occurrence'];
+  status: DisplayStatus;
+  /** Undefined makes the row read-only. */
+  onPress?: () => void;
+}
+
+export function OccurrenceRow({
+  occurrence,
+  status,
+  onPress,
+}: OccurrenceRowProps) {
+  const styles = useStyles();
+  const { isLargeText, isNarrow } = useTheme();
+  const { title, note, repeat, doneTime, isTaskDeleted } = occurrence;
+  const category = TASK_CATEGORIES[occurrence.category];
+  const badge = statusBadges[status];
+  const time = formatWallClockTime(occurrence.time);
+  const [digits, dayPeriod] = time.split(' ');
+  const details =
+    joinDetails(
+      doneTime && `Done at ${formatWallClockTime(doneTime)}`,
+      isTaskDeleted && 'Task deleted',
+    ) || formatRepeat(repeat);
+  const label = [title, time, badge.label, category.label, details, note]
+    .filter(Boolean)
+    .join(', ');
+
+  const texts = (
+    <View style={styles.texts}>
+      <Text variant="bodyStrong">{title}</Text>
+      <Text variant="secondary" color="textSecondary">
+        {details}
+      </Text>
+      {note !== null && (
+        <Text variant="secondary" color="textSecondary">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+
+  const content =
+    isLargeText || isNarrow ? (
+      <Card style={styles.stackedCard}>
+        <View style={styles.stackedHeader}>
+          <IconSquare icon={category.icon} />
+          <Text variant="bodyStrong" maxScale={1.6} style={styles.texts}>
+            {time}
+          </Text>
+          <Badge {...badge} />
+        </View>
+        <View style={styles.row}>{texts}</View>
+      </Card>
+    ) : (
+      <View style={styles.row}>
+        <View style={styles.time}>
+          <Text variant="bodyStrong">{digits}</Text>
+          {dayPeriod && (
+            <Text variant="captionStrong" color="textSecondary">
+              {dayPeriod}
+            </Text>
+          )}
+        </View>
+        <Card style={styles.card}>
+          <IconSquare icon={category.icon} />
+          {texts}
+          <Badge {...badge} />
+        </Card>
+      </View>
+    );
+
+  return onPress ? (
+    <Touchable
+      aria-label={label}
+      accessibilityHint="Edits the task"
+      onPress={onPress}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ fontScale }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  time: { minWidth: 46 * fontScale, alignItems: 'flex-end' },
+  card: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md - 1,
+  },
+  texts: { flex: 1 },
+  stackedCard: { gap: spacing.sm, padding: spacing.md },
+  stackedHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + 2,
+  },
+}));
