@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../../src/platform/PlatformServices';
+import { previewAudio } from './previewAudio';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { previewDialogs } from './PreviewDialogs';
 import { PreviewMap } from './PreviewMap';
@@ -15,6 +16,7 @@ export const previewPlatformServices: PlatformServices = {
   SafeAreaProvider: PreviewSafeAreaProvider,
   notifications: previewNotifications,
   dialogs: previewDialogs,
+  audio: previewAudio,
   secureStorage: {
     getItem: async key => localStorage.getItem(SECURE_STORAGE_PREFIX + key),
     setItem: async (key, value) =>

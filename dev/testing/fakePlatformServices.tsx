@@ -11,6 +11,7 @@ import type {
   SecureStorage,
 } from '../../src/platform/PlatformServices';
 import { createStore } from '../preview/createStore';
+import { createFakeAudio } from './fakeAudio';
 
 export function createFakeSecureStorage() {
   const values = new Map<string, string>();
@@ -66,6 +67,7 @@ export function createFakePlatformServices() {
       shareText: jest.fn(async (_text: string) => undefined),
     },
     links: { addLinkListener: linkStore.subscribe },
+    audio: createFakeAudio(),
   } satisfies PlatformServices;
 
   return {

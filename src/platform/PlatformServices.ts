@@ -1,5 +1,6 @@
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { AudioService } from './AudioService';
 
 export interface MapViewProps {
   /** Position of the pin. The camera follows it when it changes. */
@@ -99,4 +100,5 @@ export interface PlatformServices {
   notifications: NotificationService;
   dialogs: DialogService;
   links: LinkService;
+  audio: AudioService;
 }

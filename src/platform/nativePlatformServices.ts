@@ -1,5 +1,6 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { buildSettings } from './buildSettings';
+import { nativeAudio } from './nativeAudio';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeDialogs } from './nativeDialogs';
 import { nativeLinks } from './nativeLinks';
@@ -17,4 +18,5 @@ export const nativePlatformServices: PlatformServices = {
   notifications: createNativeNotifications(),
   dialogs: nativeDialogs,
   links: nativeLinks,
+  audio: nativeAudio,
 };
