@@ -29,6 +29,8 @@ type Client struct {
 	BaseURL string
 	// Token is an access token or the gateway token. It is empty for the public routes.
 	Token string
+	// ForwardedFor is sent as X-Forwarded-For unless it is empty.
+	ForwardedFor string
 }
 
 // StatusError is a response whose status is not 2xx.
@@ -69,6 +71,9 @@ func (c Client) Request(ctx context.Context, method, path string, body, result a
 	}
 	request.Header.Set("Content-Type", "application/json")
 	request.Header.Set("Authorization", "Bearer "+c.Token)
+	if c.ForwardedFor != "" {
+		request.Header.Set("X-Forwarded-For", c.ForwardedFor)
+	}
 	response, err := httpClient.Do(request)
 	if err != nil {
 		return err

@@ -3,6 +3,7 @@ package seed
 import (
 	"context"
 	"errors"
+	"net/http"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,6 +23,18 @@ func (s *seeder) scheduleMessages() {
 	s.scheduleWearerAudio(s.now.Add(-90 * time.Minute))
 	s.scheduleWearerText(s.now.Add(-24*time.Minute), "Much better. The exercises help.")
 	s.scheduleMemberText(s.now.Add(-7*time.Minute), daniel, "I’ll bring lunch tomorrow at noon.")
+	for _, member := range Accounts {
+		s.schedule(s.now.Add(-time.Hour), func(ctx context.Context) error { return s.markMessagesRead(ctx, member) })
+	}
+}
+
+func (s *seeder) markMessagesRead(ctx context.Context, member Account) error {
+	var page api.MessagePage
+	path := s.getCirclePath() + "/messages"
+	if err := s.sendRequest(ctx, member, http.MethodGet, path, nil, &page); err != nil {
+		return err
+	}
+	return s.sendRequest(ctx, member, http.MethodPost, path+"/read", apiclient.JSON{"messageId": page.Items[0].ID}, nil)
 }
 
 // scheduleMemberText also schedules the acknowledgement, which a recent message does not have yet.

@@ -85,7 +85,7 @@
           <form class="fields" method="post" action="{{$base}}/text" data-success="Message sent" data-reset>
             <label class="wide">Message<input name="text" required autocomplete="off" /></label>
             <button class="primary">Send text</button>
-            <button formaction="{{$base}}/audio" formnovalidate>Send audio clip</button>
+            <button formaction="{{$base}}/audio" formnovalidate>Send audio</button>
           </form>
         </section>
         <section>
