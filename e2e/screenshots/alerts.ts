@@ -163,11 +163,7 @@ test('long names, another time zone, repeated presses and no map', async ({
   await getButton(page, `Call ${LONG_MEMBER_NAME}`).scrollIntoViewIfNeeded();
   await captureWhenVisible(page, 'Handle 1 more alert', 'alert-own-long-names');
   await page.context().setOffline(true);
-  await captureWhenVisible(
-    page,
-    /^You can’t answer while offline/,
-    'alert-offline',
-  );
+  await captureWhenVisible(page, /^Reconnect to answer/, 'alert-offline');
 });
 
 test('Home of a new circle, a silent watch and no watch', async ({

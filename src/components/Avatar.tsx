@@ -11,12 +11,11 @@ import { Text } from './Text';
 
 const MAX_STACKED_COUNT = 3;
 
+/** Keyed on the first letter, because relatives often share the rest of a name. */
 function getAvatarColor(name: string): string | undefined {
-  const hash = Array.from(name).reduce(
-    (sum, character) => sum + character.charCodeAt(0),
-    0,
-  );
-  return avatarColors[hash % avatarColors.length];
+  return avatarColors[
+    (getInitials(name, 1).codePointAt(0) ?? 0) % avatarColors.length
+  ];
 }
 
 interface AvatarProps {

@@ -4,13 +4,13 @@ import {
   Easing,
   KeyboardAvoidingView,
   Modal,
-  ScrollView,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, spacing, useReducedMotion } from '../theme';
 import { IconButton } from './IconButton';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 120;
@@ -98,13 +98,9 @@ export function BottomSheet({
             />
           </View>
           {isScrollable ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
+            <KeyboardScrollView contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </KeyboardScrollView>
           ) : (
             children
           )}

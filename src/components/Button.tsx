@@ -58,7 +58,7 @@ export function Button({
   style,
   testID,
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const enabledColors: ButtonColors = variantColors[variant];
   const { foreground, background }: ButtonColors = isDisabled
     ? {
@@ -88,7 +88,7 @@ export function Button({
         <Icon name={icon} size={isCompact ? 18 : 22} color={foreground} />
       )}
       <Text
-        variant={isCompact ? 'bodyStrong' : 'button'}
+        variant={isCompact || isNarrow ? 'bodyStrong' : 'button'}
         maxScale={1.7}
         color={foreground}
         align="center"

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { avatarColors, illustrationColors, radii } from '../theme';
+import { illustrationColors, radii } from '../theme';
 import { Icon } from './Icon';
 import { WatchIllustration } from './WatchIllustration';
 
@@ -9,9 +9,9 @@ const WIDTH = 256;
 const HEIGHT = 232;
 
 const members = [
-  { left: 2, top: 48, backgroundColor: avatarColors[1] },
-  { left: 212, top: 62, backgroundColor: avatarColors[2] },
-  { left: 178, top: 184, backgroundColor: avatarColors[0] },
+  { left: 2, top: 48, backgroundColor: illustrationColors.members[0] },
+  { left: 212, top: 62, backgroundColor: illustrationColors.members[1] },
+  { left: 178, top: 184, backgroundColor: illustrationColors.members[2] },
 ];
 
 /** The watch with its Care Circle around it. */

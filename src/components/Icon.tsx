@@ -20,7 +20,7 @@ export function Icon({ name, size = 22, color = 'text' }: IconProps) {
       name={name}
       size={size}
       color={colors[color]}
-      style={{ width: size, height: size, lineHeight: size }}
+      style={{ width: size, height: size, lineHeight: size, flexShrink: 0 }}
     />
   );
 }

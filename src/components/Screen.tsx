@@ -1,8 +1,8 @@
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   View,
+  type ScrollView,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../theme';
 import { Backdrop } from './Backdrop';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useTabBarLayout } from './useTabBarLayout';
 
@@ -67,11 +68,10 @@ export function Screen({
       >
         {header}
         {isScrollable ? (
-          <ScrollView
+          <KeyboardScrollView
             ref={scrollRef}
-            tabIndex={0}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={[
               styles.content,
               {
@@ -82,7 +82,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </KeyboardScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import {
-  avatarColors,
   illustrationColors,
   shadows,
   spacing,
@@ -52,8 +51,8 @@ export function StateIllustration({
           strokeDasharray="4 6"
           strokeLinecap="round"
         />
-        <Circle cx={18} cy={46} r={7} fill={avatarColors[1]} />
-        <Circle cx={155} cy={58} r={5.5} fill={avatarColors[2]} />
+        <Circle cx={18} cy={46} r={7} fill={illustrationColors.members[0]} />
+        <Circle cx={155} cy={58} r={5.5} fill={illustrationColors.members[1]} />
         <Circle cx={116} cy={153} r={6.5} fill={colors.accentFill} />
       </Svg>
       <Gradient name={toneGradients[tone]} style={styles.emblem}>

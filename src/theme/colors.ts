@@ -112,15 +112,17 @@ export const darkBackdrop: typeof lightBackdrop = {
 };
 
 export const avatarColors = [
-  '#1E40AF',
-  '#0F766E',
-  '#7C3AED',
-  '#B45309',
   '#0E7490',
   '#A21CAF',
+  '#1E40AF',
+  '#7C3AED',
+  '#4D7C0F',
+  '#0F766E',
+  '#B45309',
 ] as const;
 
 export const illustrationColors = {
+  members: ['#0F766E', '#7C3AED', '#1E40AF'] as const,
   wearer: '#0D4C92',
   strapTop: '#DCE6FA',
   strapBottom: '#B7CBEC',

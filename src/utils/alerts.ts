@@ -79,7 +79,8 @@ export function formatAnswerTime({
 
 /** Returns "42 sec ago": during an alert, seconds matter. */
 export function formatPressAge({ pressedAt }: AlertSummary, now: Date): string {
-  return `${formatDuration(differenceInSeconds(now, pressedAt))} ago`;
+  const seconds = differenceInSeconds(now, pressedAt);
+  return seconds < 1 ? 'just now' : `${formatDuration(seconds)} ago`;
 }
 
 /** Adds, updates or removes `alert` in a circle's unresolved alerts, keeping open ones first, then the newest. */

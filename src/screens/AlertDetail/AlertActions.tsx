@@ -70,18 +70,20 @@ export function AlertActions({
     });
   }
 
-  const acknowledgeAllButton = otherOpenCount > 0 && (isOpen || isHandler) && (
-    <Button
-      variant={isOpen ? 'text' : 'alert'}
-      label={
-        isOpen
-          ? `Handle all ${otherOpenCount + 1}`
-          : `Handle ${formatCount(otherOpenCount, 'more alert')}`
-      }
-      isDisabled={isOffline || acknowledgement.isPending}
-      onPress={() => acknowledgeAlerts(otherOpenAlertIds)}
-    />
-  );
+  const acknowledgeAllButton = otherOpenCount > 0 &&
+    (isOpen || isHandler) &&
+    !isOffline && (
+      <Button
+        variant={isOpen ? 'text' : 'alert'}
+        label={
+          isOpen
+            ? `Handle all ${otherOpenCount + 1}`
+            : `Handle ${formatCount(otherOpenCount, 'more alert')}`
+        }
+        isDisabled={acknowledgement.isPending}
+        onPress={() => acknowledgeAlerts(otherOpenAlertIds)}
+      />
+    );
   const resolveButton = (
     <Button
       variant={isOpen ? 'text' : 'primary'}
@@ -95,7 +97,7 @@ export function AlertActions({
     <>
       {isOffline && (
         <Text variant="secondary" color="warning" align="center" maxScale={1.3}>
-          You can’t answer while offline. You can still call.
+          Reconnect to answer. Calls still work.
         </Text>
       )}
       {isOpen ? (

@@ -148,7 +148,7 @@ describe('an open alert', () => {
 
     expect(getButton('I’m handling this')).toBeDisabled();
     expect(
-      screen.getByText('You can’t answer while offline. You can still call.'),
+      screen.getByText('Reconnect to answer. Calls still work.'),
     ).toBeOnTheScreen();
   });
 

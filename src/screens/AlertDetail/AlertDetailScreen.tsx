@@ -10,10 +10,10 @@ import { useCircle } from '../../hooks/useCircles';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorStatus } from '../../services/api/ApiError';
 import type { Schemas } from '../../services/api/types';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { AlertActions } from './AlertActions';
 import { AlertContent } from './AlertContent';
-import { AlertHeader, AlertHeading } from './AlertHeader';
+import { AlertHeader, AlertHeaderOverflow } from './AlertHeader';
 import { QuickActions } from './QuickActions';
 import { ResolveSheet } from './ResolveSheet';
 import { ShareAlertButton } from './ShareAlertButton';
@@ -39,7 +39,6 @@ export function AlertDetailScreen({
   route: { params },
   navigation,
 }: RootScreenProps<'AlertDetail'>) {
-  const { isLargeText } = useTheme();
   const circle = useCircle(params.wearerId);
   const query = useAlert(params);
   const detail = query.data;
@@ -90,9 +89,7 @@ export function AlertDetailScreen({
       onRefresh={query.refetch}
       contentStyle={{ paddingTop: spacing.md + 2 }}
     >
-      {alert && isLargeText && (
-        <AlertHeading alert={alert} detail={detail} color="text" />
-      )}
+      {alert && <AlertHeaderOverflow alert={alert} detail={detail} />}
       {isUnresolved && !detail && circle && (
         <QuickActions wearerName={circle.name} wearerPhone={circle.phone} />
       )}

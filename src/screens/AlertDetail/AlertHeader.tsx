@@ -49,36 +49,43 @@ function OpenTimerBadge({ pressedAt }: { pressedAt: string }) {
   );
 }
 
-export function AlertHeading({
-  alert,
-  detail,
+function hasHandlerTitle({ alert, detail }: AlertHeaderProps): boolean {
+  return alert.status === 'acknowledged' && !detail?.isHandlerGone;
+}
+
+function AlertTitle({
   color,
+  ...props
 }: AlertHeaderProps & { color: ColorName }) {
-  const now = useNow();
   const { isNarrow } = useTheme();
   const viewerId = useCurrentUser().id;
-  const hasHandlerTitle =
-    alert.status === 'acknowledged' && !detail?.isHandlerGone;
-  const title = hasHandlerTitle
-    ? getHandlerTitle(alert, viewerId)
-    : getAlertTitle(alert);
-  const pressTime = formatDayAndTime(alert.pressedAt, now);
-  const wearerPressTime = detail && describeWearerPressTime(detail);
-  useAnnouncement(hasHandlerTitle ? title : undefined);
-
+  const handlerTitle = hasHandlerTitle(props)
+    ? getHandlerTitle(props.alert, viewerId)
+    : undefined;
+  useAnnouncement(handlerTitle);
   return (
-    <View style={styles.heading}>
-      <Text
-        role="heading"
-        variant={isNarrow ? 'headline' : 'title'}
-        color={color}
-        numberOfLines={3}
-      >
-        {title}
-      </Text>
+    <Text
+      role="heading"
+      variant={isNarrow ? 'headline' : 'title'}
+      color={color}
+    >
+      {handlerTitle ?? getAlertTitle(props.alert)}
+    </Text>
+  );
+}
+
+function AlertFacts({
+  color,
+  alert,
+  detail,
+}: AlertHeaderProps & { color: ColorName }) {
+  const pressTime = formatDayAndTime(alert.pressedAt, useNow());
+  const wearerPressTime = detail && describeWearerPressTime(detail);
+  return (
+    <View>
       <Text variant="secondary" color={color}>
         {joinDetails(
-          hasHandlerTitle && getAlertTitle(alert),
+          hasHandlerTitle({ alert, detail }) && getAlertTitle(alert),
           pressTime,
           detail && describeBattery(detail),
         )}
@@ -92,12 +99,24 @@ export function AlertHeading({
   );
 }
 
-/** With large text the heading moves into the scrolling content, which would otherwise have no room. */
+/** The lines that AlertHeader leaves to the scrolling content on a small phone or with large text. */
+export function AlertHeaderOverflow(props: AlertHeaderProps) {
+  const { isLargeText, isNarrow } = useTheme();
+  return (
+    <>
+      {isLargeText && <AlertTitle {...props} color="text" />}
+      {(isLargeText || isNarrow) && (
+        <AlertFacts {...props} color="textSecondary" />
+      )}
+    </>
+  );
+}
+
 export function AlertHeader({ alert, detail }: AlertHeaderProps) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
 
   return (
     <Gradient
@@ -125,7 +144,12 @@ export function AlertHeader({ alert, detail }: AlertHeaderProps) {
         )}
       </View>
       {!isLargeText && (
-        <AlertHeading alert={alert} detail={detail} color="onFill" />
+        <View style={styles.heading}>
+          <AlertTitle alert={alert} detail={detail} color="onFill" />
+          {!isNarrow && (
+            <AlertFacts alert={alert} detail={detail} color="onFill" />
+          )}
+        </View>
       )}
     </Gradient>
   );

@@ -11,8 +11,11 @@ import {
   useTheme,
   type ColorName,
 } from '../../theme';
-import { getFirstName } from '../../utils/names';
-import { formatClockTime, formatDate } from '../../utils/time';
+import {
+  formatClockTime,
+  formatDate,
+  formatTimeZoneCity,
+} from '../../utils/time';
 import { formatWearerTime } from './describeAlert';
 
 const DOT_SIZE = 11;
@@ -53,25 +56,22 @@ export function AlertTimeline({ alert }: { alert: Schemas['Alert'] }) {
               {!isLast && <View style={styles.line} />}
             </View>
             <View style={[styles.body, !isLast && styles.spaced]}>
-              <Text style={styles.text}>{event.text}</Text>
-              <View style={styles.times}>
-                <Text
-                  variant="secondary"
-                  color="textSecondary"
-                  numberOfLines={1}
-                >
-                  {day + formatClockTime(event.at)}
-                </Text>
+              <View style={styles.text}>
+                <Text>{event.text}</Text>
                 {wearerTime && (
                   <Text
                     variant="caption"
                     color="textSecondary"
-                    numberOfLines={2}
-                  >
-                    {`${wearerTime} for ${getFirstName(alert.wearerName)}`}
-                  </Text>
+                  >{`${wearerTime} in ${formatTimeZoneCity(alert.wearerTimeZone)}`}</Text>
                 )}
               </View>
+              <Text
+                variant="secondary"
+                color="textSecondary"
+                style={styles.time}
+              >
+                {day + formatClockTime(event.at)}
+              </Text>
             </View>
           </View>
         );
@@ -103,7 +103,5 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   },
   spaced: { paddingBottom: spacing.md },
   text: isLargeText ? {} : { flex: 1 },
-  times: isLargeText
-    ? {}
-    : { maxWidth: '45%', alignItems: 'flex-end', paddingTop: 2 },
+  time: { flexShrink: 0, paddingTop: 2 },
 }));

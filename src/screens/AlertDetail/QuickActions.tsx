@@ -17,9 +17,13 @@ import { getFirstName } from '../../utils/names';
 /** Longer emergency numbers are direct lines, which do not fit the button. */
 const MAX_SHORT_NUMBER_LENGTH = 5;
 
+/** A longer first name does not fit the button. */
+const MAX_NAME_LENGTH = 10;
+
 interface QuickActionProps {
   icon: IconName;
   label: string;
+  accessibilityLabel?: string;
   color?: ColorName;
   onPress: () => void;
 }
@@ -27,18 +31,23 @@ interface QuickActionProps {
 function QuickAction({
   icon,
   label,
+  accessibilityLabel = label,
   color = 'primary',
   onPress,
 }: QuickActionProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={styles.action}
+    >
       <Icon name={icon} size={24} color={color} />
       <Text
         variant="label"
         color={color}
         align="center"
-        numberOfLines={2}
+
         style={styles.label}
       >
         {label}
@@ -62,11 +71,15 @@ export function QuickActions({
 }: QuickActionsProps) {
   const styles = useStyles();
   const { callPhone, openDirections } = useExternalLinks();
+  const firstName = getFirstName(wearerName);
   return (
     <View style={styles.row}>
       <QuickAction
         icon="phone"
-        label={`Call ${getFirstName(wearerName)}`}
+        label={
+          firstName.length > MAX_NAME_LENGTH ? 'Call' : `Call ${firstName}`
+        }
+        accessibilityLabel={`Call ${firstName}`}
         onPress={() => callPhone(wearerPhone)}
       />
       {destination && (

@@ -9,7 +9,7 @@ import { formatDuration } from '../../utils/time';
 
 export function AlertStatsCard({ wearerId }: { wearerId: string }) {
   const styles = useStyles();
-  const { isNarrow } = useTheme();
+  const { isNarrow, isLargeText } = useTheme();
   const { data: stats, isError } = useAlertStats(wearerId);
 
   if (!stats) {
@@ -43,12 +43,17 @@ export function AlertStatsCard({ wearerId }: { wearerId: string }) {
           accessible
           style={[styles.figure, index > 0 && styles.divided]}
         >
-          <Text variant={isNarrow ? 'value' : 'headline'} color="primary">
+          <Text
+            variant={isNarrow ? 'value' : 'headline'}
+            color="primary"
+            style={styles.value}
+          >
             {value}
           </Text>
           <Text
             variant={isNarrow ? 'caption' : 'secondary'}
             color="textSecondary"
+            align={isLargeText ? undefined : 'center'}
             style={styles.label}
           >
             {label}
@@ -70,9 +75,15 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
         justifyContent: 'space-between',
         gap: spacing.sm,
       }
-    : { flexGrow: 1, alignItems: 'center' },
+    : {
+        flexGrow: 1,
+        flexShrink: 1,
+        alignItems: 'center',
+        paddingHorizontal: 2,
+      },
   divided: isLargeText
     ? {}
     : { borderLeftWidth: 1, borderLeftColor: colors.border },
+  value: { flexShrink: 0 },
   label: { flexShrink: 1 },
 }));

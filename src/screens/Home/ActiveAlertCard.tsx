@@ -31,7 +31,7 @@ export function ActiveAlertCard({
   otherAlertCount,
 }: ActiveAlertCardProps) {
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
   const viewerId = useCurrentUser().id;
   const isOpen = alert.status === 'open';
 
@@ -44,7 +44,11 @@ export function ActiveAlertCard({
       <View style={styles.heading}>
         {!isLargeText && <AlertBeacon alert={alert} size={isOpen ? 60 : 52} />}
         <View style={styles.texts}>
-          <Text role="heading" variant="headline" color="onFill">
+          <Text
+            role="heading"
+            variant={isNarrow ? 'value' : 'headline'}
+            color="onFill"
+          >
             {getAlertTitle(alert)}
           </Text>
           <Text variant="secondary" color="onFill">

@@ -11,6 +11,9 @@ import type { Schemas } from '../../services/api/types';
 import { sizes, spacing, useTheme } from '../../theme';
 import { getFirstName } from '../../utils/names';
 
+/** A longer name is shortened to the first name, not cut off. */
+const MAX_FULL_NAME_LENGTH = 22;
+
 export function HomeHeader({ circle }: { circle: Schemas['Circle'] }) {
   const navigation = useNavigation();
   const { callPhone } = useExternalLinks();
@@ -39,7 +42,9 @@ export function HomeHeader({ circle }: { circle: Schemas['Circle'] }) {
               numberOfLines={2}
               style={styles.shrink}
             >
-              {circle.name}
+              {circle.name.length > MAX_FULL_NAME_LENGTH
+                ? getFirstName(circle.name)
+                : circle.name}
             </Text>
             <Icon name="chevron-down" color="primary" />
           </View>

@@ -64,11 +64,7 @@ export function Tile({
         >
           {value}
         </Text>
-        <Text
-          variant={isNarrow ? 'caption' : 'secondary'}
-          color={color}
-          numberOfLines={2}
-        >
+        <Text variant={isNarrow ? 'caption' : 'secondary'} color={color}>
           {caption}
         </Text>
       </View>
