@@ -1228,7 +1228,7 @@ components:
         otherAlertIds:
           description: Further alerts of the same wearer to acknowledge. Only alerts that the caller names are changed.
           type: array
-          items: { type: string, format: uuid }
+          items: { type: string, format: uuid, x-go-type: InputID }
           x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' }
     ResolveAlertRequest:
       type: object
@@ -1242,7 +1242,7 @@ components:
         otherAlertIds:
           description: Further alerts of the same wearer to resolve. Only alerts that the caller names are changed.
           type: array
-          items: { type: string, format: uuid }
+          items: { type: string, format: uuid, x-go-type: InputID }
           x-oapi-codegen-extra-tags: { validate: 'omitnil,max=200' }
     # Vitals and location
     VitalsReport:

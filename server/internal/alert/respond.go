@@ -221,9 +221,12 @@ func isUser(person *api.Person, userID uuid.UUID) bool {
 	return person != nil && person.ID != nil && *person.ID == userID
 }
 
-func joinIDs(alertID uuid.UUID, otherIDs *[]uuid.UUID) []uuid.UUID {
-	if otherIDs == nil {
-		return []uuid.UUID{alertID}
+func joinIDs(alertID uuid.UUID, otherIDs *[]api.InputID) []uuid.UUID {
+	alertIDs := []uuid.UUID{alertID}
+	if otherIDs != nil {
+		for _, otherID := range *otherIDs {
+			alertIDs = append(alertIDs, uuid.UUID(otherID))
+		}
 	}
-	return append([]uuid.UUID{alertID}, *otherIDs...)
+	return alertIDs
 }

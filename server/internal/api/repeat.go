@@ -1,6 +1,7 @@
 package api
 
 import (
+	"bytes"
 	"encoding/json"
 	"reflect"
 	"slices"
@@ -39,7 +40,9 @@ func (r *RepeatRule) UnmarshalJSON(data []byte) error {
 		return nil
 	}
 	var weekdays []int
-	if json.Unmarshal(data, &weekdays) == nil && len(weekdays) > 0 && slices.Min(weekdays) >= 0 && slices.Max(weekdays) <= 6 {
+	// A null element would be decoded as 0, which is Sunday.
+	hasNull := bytes.Contains(data, []byte("null"))
+	if !hasNull && json.Unmarshal(data, &weekdays) == nil && len(weekdays) > 0 && slices.Min(weekdays) >= 0 && slices.Max(weekdays) <= 6 {
 		slices.Sort(weekdays)
 		*r = RepeatRule{Kind: RepeatKindWeekdays, Weekdays: slices.Compact(weekdays)}
 		return nil

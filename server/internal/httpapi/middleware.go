@@ -1,7 +1,9 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
+	"io"
 	"net/http"
 	"reflect"
 	"strings"
@@ -71,10 +73,25 @@ func (h *handlers) guardRoute(next http.Handler) http.Handler {
 			return err
 		}
 		r = r.WithContext(context.WithValue(ctx, callerKey{}, caller{principal, resolveClientAddress(r, h.config.TrustedProxies)}))
-		r.Body = http.MaxBytesReader(w, r.Body, maxBodyBytes)
+		if err := bufferBody(w, r); err != nil {
+			return err
+		}
 		next.ServeHTTP(w, r)
 		return nil
 	})
+}
+
+// bufferBody refuses an oversized body, and JSON null, which would be decoded as an empty object.
+func bufferBody(w http.ResponseWriter, r *http.Request) error {
+	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, maxBodyBytes))
+	if err != nil {
+		return convertBodyError(err)
+	}
+	if string(bytes.TrimSpace(body)) == "null" {
+		return apperror.NewInvalidField("body", "must be a JSON object, got null")
+	}
+	r.Body = io.NopCloser(bytes.NewReader(body))
+	return nil
 }
 
 func (h *handlers) authenticate(ctx context.Context, r *http.Request) (access.Principal, error) {
