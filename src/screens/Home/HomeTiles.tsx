@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { isBefore } from 'date-fns';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useUnsentMessages } from '../../contexts/MessageQueueContext';
 import { useCircleSummary } from '../../hooks/useCircleSummary';
 import { useNow } from '../../hooks/useNow';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -12,6 +14,7 @@ import {
   describeAlertTile,
   describeLocationTile,
   describeMessageTile,
+  describeUnsentTile,
   describeVitalsTile,
 } from './describeTiles';
 import { Tile } from './Tile';
@@ -28,12 +31,16 @@ function MessageTile({ circle }: CircleProps) {
     circle.id,
     summary => summary.latestMessage,
   );
-  const content = describeMessageTile(
-    circle,
-    message,
-    useCurrentUser().id,
-    useNow(),
-  );
+  const unsentMessage = useUnsentMessages(circle.id).at(-1);
+  const viewerId = useCurrentUser().id;
+  const now = useNow();
+  const isUnsentLatest =
+    circle.rights.message &&
+    unsentMessage !== undefined &&
+    !isBefore(unsentMessage.createdAt, message?.createdAt ?? 0);
+  const content = isUnsentLatest
+    ? describeUnsentTile(unsentMessage)
+    : describeMessageTile(circle, message, viewerId, now);
   return (
     <Tile
       label="Latest message"

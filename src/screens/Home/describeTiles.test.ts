@@ -6,12 +6,35 @@ import {
 } from '../../../dev/testing/alertFixtures';
 import { buildAlertSummary, buildCircle } from '../../../dev/testing/fixtures';
 import {
+  buildAudioMessage,
+  buildMessage,
+} from '../../../dev/testing/messageFixtures';
+import {
   describeAlertTile,
   describeLocationTile,
+  describeMessageTile,
   describeVitalsTile,
 } from './describeTiles';
 
 const circle = buildCircle();
+
+test.each([
+  ['no message', null, { value: 'No messages yet' }],
+  [
+    'audio from the wearer',
+    buildAudioMessage('audio-1'),
+    { value: 'Voice message', caption: 'Rose · just now' },
+  ],
+  [
+    'a text that never reached the watch',
+    buildMessage({ status: 'failed' }),
+    { caption: 'You · Not delivered' },
+  ],
+])('the message tile describes %s', (_name, message, expected) => {
+  expect(
+    describeMessageTile(circle, message, 'user-anna', new Date()),
+  ).toMatchObject(expected);
+});
 
 test.each([
   ['no fix', null, { value: 'No location yet' }],

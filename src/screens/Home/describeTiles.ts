@@ -1,4 +1,5 @@
 import type { Schemas } from '../../services/api/types';
+import type { UnsentMessage } from '../../services/messages/OutgoingStore';
 import {
   alertGradients,
   alertStatusLabels,
@@ -30,6 +31,20 @@ const NOT_PERMITTED: TileContent = {
   gradient: 'none',
 };
 
+export function describeUnsentTile({
+  text,
+  status,
+}: UnsentMessage): TileContent {
+  return status === 'queued'
+    ? { icon: 'clock-outline', value: text, caption: 'Waiting to send' }
+    : {
+        icon: 'alert-circle-outline',
+        value: text,
+        caption: 'Failed to send',
+        gradient: 'warning',
+      };
+}
+
 export function describeMessageTile(
   circle: Circle,
   message: Schemas['Message'] | null,
@@ -56,7 +71,12 @@ export function describeMessageTile(
   return {
     icon: message.kind === 'audio' ? 'microphone-outline' : icon,
     value: message.body ?? 'Voice message',
-    caption: joinDetails(sender, formatRelativeTime(message.createdAt, now)),
+    caption: joinDetails(
+      sender,
+      message.status === 'failed'
+        ? 'Not delivered'
+        : formatRelativeTime(message.createdAt, now),
+    ),
   };
 }
 
