@@ -4,6 +4,7 @@ import (
 	"maps"
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -26,7 +27,7 @@ var routeRows = map[string]routeRow{
 	"POST /auth/login":   {allowed: audiencePublic, createBody: createSignInBody},
 	"POST /auth/refresh": {allowed: audiencePublic, createBody: createRefreshBody},
 	"POST /auth/logout":  {allowed: audiencePublic, createBody: createRefreshBody},
-	"POST /auth/reset":   {allowed: audiencePublic, createBody: useBody(apptest.JSON{"email": "unknown@example.com"})},
+	"POST /auth/reset":   {allowed: audiencePublic, createBody: func(s *scenario) apptest.JSON { return apptest.JSON{"email": s.caller.Email} }},
 	"GET /terms":         {allowed: audiencePublic},
 	"GET /faq":           {allowed: audiencePublic},
 	"GET /healthz":       {allowed: audiencePublic},
@@ -94,11 +95,21 @@ func TestRouteRows_CoverContract(t *testing.T) {
 
 func TestRoutes_AdmitOnlyTheirAudience(t *testing.T) {
 	server := apptest.StartServer(t)
-	for route, row := range routeRows {
-		for _, kind := range callerKinds {
+	for _, kind := range callerKinds {
+		// Reads and refused requests change nothing, so they share one scenario per audience.
+		sharedScenarios := map[audience]*scenario{}
+		for route, row := range routeRows {
 			t.Run(route+"/"+string(kind), func(t *testing.T) {
-				s := createScenario(t, server, row.allowed, kind, row.prepare)
 				refusal := getExpectedRefusal(row.allowed, kind)
+				isShared := row.prepare == nil && (refusal != "" || strings.HasPrefix(route, http.MethodGet))
+				s := sharedScenarios[row.allowed]
+				if s == nil || !isShared {
+					s = createScenario(t, server, row.allowed, kind, row.prepare)
+				}
+				if isShared {
+					sharedScenarios[row.allowed] = s
+				}
+				s.reportTo(t)
 				if route == socketRoute && refusal == "" {
 					_, status := server.DialSocket(s.getAccessToken())
 					require.Equal(t, http.StatusSwitchingProtocols, status)

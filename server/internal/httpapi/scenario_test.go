@@ -110,7 +110,8 @@ func createScenario(t *testing.T, server *apptest.Server, allowed audience, kind
 	case callerWithoutToken:
 		s.caller.Post("/auth/logout", apptest.JSON{"refreshToken": s.caller.GetSession().RefreshToken}).RequireSuccess()
 	case callerOldTerms:
-		server.ExecSQL("INSERT INTO terms (version, body, published_at) VALUES ('old', 'Old terms', '2020-01-01') ON CONFLICT DO NOTHING")
+		server.ExecSQL(`INSERT INTO terms (version, sequence, body, published_at) OVERRIDING SYSTEM VALUE
+			VALUES ('old', 0, 'Old terms', '2020-01-01') ON CONFLICT DO NOTHING`)
 		server.ExecSQL("UPDATE users SET terms_version = 'old' WHERE id = $1", s.caller.ID)
 	case callerAdmin, callerOutsider:
 	}
@@ -131,6 +132,11 @@ func createRights(allowed audience, isGranted bool) apptest.JSON {
 		rights[string(right)] = (right == allowed) == isGranted
 	}
 	return rights
+}
+
+func (s *scenario) reportTo(t *testing.T) {
+	s.t = t
+	s.server.ReportTo(t)
 }
 
 func (s *scenario) getAccessToken() string {
