@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 
@@ -18,8 +17,15 @@ const connectTimeout = 10 * time.Second
 
 // Ensure creates the database of databaseURL if it is missing, and migrates it.
 func Ensure(ctx context.Context, databaseURL string) error {
-	err := execOnServer(ctx, databaseURL, "CREATE DATABASE %s")
-	if pgError, ok := errors.AsType[*pgconn.PgError](err); err != nil && (!ok || pgError.Code != pgerrcode.DuplicateDatabase) {
+	err := runOnServer(ctx, databaseURL, func(conn *pgx.Conn, name string) error {
+		var exists bool
+		if err := conn.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists); err != nil || exists {
+			return err
+		}
+		_, err := conn.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize())
+		return err
+	})
+	if err != nil {
 		return err
 	}
 	return postgres.Migrate(databaseURL)
@@ -27,24 +33,26 @@ func Ensure(ctx context.Context, databaseURL string) error {
 
 // Drop deletes the database of databaseURL if it exists.
 func Drop(ctx context.Context, databaseURL string) error {
-	return execOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
+	return runOnServer(ctx, databaseURL, func(conn *pgx.Conn, name string) error {
+		_, err := conn.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+		return err
+	})
 }
 
-// execOnServer runs statementFormat, with the name of the database, on the maintenance database.
-func execOnServer(ctx context.Context, databaseURL, statementFormat string) error {
+// runOnServer calls run with a connection to the maintenance database and the name in databaseURL.
+func runOnServer(ctx context.Context, databaseURL string, run func(conn *pgx.Conn, name string) error) error {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
-		return fmt.Errorf("parse DATABASE_URL: %w", err)
+		return fmt.Errorf("parse the database URL: %w", err)
 	}
-	databaseName := config.Database
+	name := config.Database
 	config.Database, config.ConnectTimeout = "postgres", connectTimeout
 	conn, err := pgx.ConnectConfig(ctx, config)
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return fmt.Errorf("PostgreSQL refused the connection (%s): check the user and password in DATABASE_URL", pgError.Message)
+		return fmt.Errorf("PostgreSQL refused the connection (%s): check the user and password in the database URL", pgError.Message)
 	}
 	if err != nil {
-		return fmt.Errorf("PostgreSQL is not reachable at %s:%d: start it, or set DATABASE_URL", config.Host, config.Port)
+		return fmt.Errorf("PostgreSQL is not reachable at %s:%d: start it, or set DATABASE_URL (-database for the load tools)", config.Host, config.Port)
 	}
-	_, err = conn.Exec(ctx, fmt.Sprintf(statementFormat, pgx.Identifier{databaseName}.Sanitize()))
-	return errors.Join(err, conn.Close(ctx))
+	return errors.Join(run(conn, name), conn.Close(ctx))
 }
