@@ -2,6 +2,7 @@ package main
 
 import (
 	"encoding/json"
+	"errors"
 	"net/http"
 	"slices"
 	"time"
@@ -70,12 +71,12 @@ func (handle jsonHandler) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	w.Header().Set("Content-Type", "application/json")
 	w.Header().Set("Cache-Control", "no-store")
 	if err != nil {
-		status, code := http.StatusInternalServerError, api.ErrorCodeInternalError
-		if apperror.HasCode(err, api.ErrorCodeInvalidRequest) {
-			status, code = http.StatusBadRequest, api.ErrorCodeInvalidRequest
+		status, body := http.StatusInternalServerError, api.Error{Code: api.ErrorCodeInternalError, Message: err.Error()}
+		if appError, ok := errors.AsType[*apperror.Error](err); ok {
+			status, body = http.StatusBadRequest, appError.Body
 		}
 		w.WriteHeader(status)
-		result = api.Error{Code: code, Message: err.Error()}
+		result = body
 	}
 	// Encoding fails only if the client has disconnected.
 	_ = json.NewEncoder(w).Encode(result)
