@@ -166,8 +166,8 @@ func (s *scenario) resolveRoute(route string) (method, path string) {
 		"{userId}":       func() string { return s.AddMember("Carla Ruiz", nil).ID.String() },
 	}
 	for placeholder, resolve := range resolvers {
-		if strings.Contains(path, placeholder) {
-			path = strings.Replace(path, placeholder, resolve(), 1)
+		if before, after, isFound := strings.Cut(path, placeholder); isFound {
+			path = before + resolve() + after
 		}
 	}
 	return method, path
