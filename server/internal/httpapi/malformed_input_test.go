@@ -158,7 +158,7 @@ func TestPathParameter_MalformedIsNamedAndUnknownIsNotFound(t *testing.T) {
 		for _, match := range pathParameterPattern.FindAllStringSubmatch(pattern, -1) {
 			t.Run(route+"/"+match[1], func(t *testing.T) {
 				s.reportTo(t)
-				var body apptest.JSON
+				var body any
 				if row.createBody != nil {
 					body = row.createBody(s)
 				}
