@@ -1,0 +1,155 @@
+import type { Page } from '@playwright/test';
+import { subMinutes } from 'date-fns';
+
+import { captureScreen } from '../support/captureScreen';
+import {
+  advanceClock,
+  getServerTime,
+  postLocationRecord,
+  postVitalsRecord,
+} from '../support/devServer';
+import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { openLocation, openVitals } from '../support/telemetrySteps';
+import {
+  addTestMember,
+  createTestCircle,
+  type TestCircle,
+} from '../support/testData';
+
+const MINUTES_PER_DAY = 1440;
+const CHARGE_MINUTES = 150;
+
+async function captureWhenVisible(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** A week of half-hourly reports with a charge each day and two outages. */
+async function postBatteryHistory({ imei }: TestCircle) {
+  const now = await getServerTime();
+  for (let age = 7 * MINUTES_PER_DAY; age >= 0; age -= 30) {
+    const isInOutage = (age > 960 && age < 1110) || (age > 5000 && age < 5600);
+    if (isInOutage) continue;
+    const cycleMinute = (8 * MINUTES_PER_DAY + 480 - age) % MINUTES_PER_DAY;
+    const charging = cycleMinute < CHARGE_MINUTES;
+    const batteryPct = charging
+      ? 28 + (72 * cycleMinute) / CHARGE_MINUTES
+      : 100 - (cycleMinute - CHARGE_MINUTES) / 18;
+    await postVitalsRecord(imei, {
+      batteryPct: Math.round(batteryPct),
+      charging,
+      at: subMinutes(now, age + 2),
+    });
+  }
+}
+
+/** Makes an open page refetch, and so follow the advanced clock. */
+async function advanceClockAndRefresh(circle: TestCircle, seconds: number) {
+  await advanceClock(seconds);
+  await circle.admin.api.patch('/circles/{id}', {
+    path: { id: circle.id },
+    body: { birthYear: 1942 },
+  });
+}
+
+test('vitals', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  const page = await openApp({ user: circle.admin });
+  await openVitals(page);
+  await captureWhenVisible(page, /^No reports in/, 'vitals-empty');
+
+  await postBatteryHistory(circle);
+  await captureWhenVisible(page, '82% battery', 'vitals');
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await page.getByRole('img', { name: /last 7 days/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'vitals-week');
+  await page.getByRole('radio', { name: '24 hours' }).click();
+
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, /^You’re offline/, 'vitals-phone-offline');
+  await page.context().setOffline(false);
+
+  await postVitalsRecord(circle.imei, { batteryPct: 12, wifi: false, bars: 1 });
+  await captureWhenVisible(page, 'Battery is low', 'vitals-low');
+  await advanceClockAndRefresh(circle, 3 * 3600);
+  await captureWhenVisible(page, 'Offline', 'vitals-watch-offline');
+
+  await circle.admin.api.delete('/circles/{id}/watch', {
+    path: { id: circle.id },
+  });
+  await captureWhenVisible(page, 'Pair a watch', 'vitals-no-watch');
+});
+
+test('location', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  const page = await openApp({ user: circle.admin });
+  await openLocation(page);
+  await captureWhenVisible(page, 'Locate now', 'location-empty');
+
+  await postLocationRecord(circle.imei);
+  await captureWhenVisible(page, 'Updated just now', 'location');
+
+  await advanceClockAndRefresh(circle, 45 * 60);
+  await captureWhenVisible(page, 'stale', 'location-stale');
+  await getButton(page, 'Locate now').click();
+  await captureWhenVisible(page, /^Waiting for the/, 'location-waiting');
+  await advanceClockAndRefresh(circle, 91);
+  await captureWhenVisible(page, /did not respond$/, 'location-no-response');
+
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, /^You’re offline/, 'location-phone-offline');
+  await page.context().setOffline(false);
+
+  await circle.admin.api.patch('/circles/{id}', {
+    path: { id: circle.id },
+    body: { watchRights: { shareLocation: false } },
+  });
+  await captureWhenVisible(page, 'Open watch settings', 'location-sharing-off');
+});
+
+test('no map, and missing rights', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  const member = await addTestMember(circle);
+  await postLocationRecord(circle.imei, { source: 'wifi', accuracyM: 60 });
+  const page = await openApp({ user: member, hasMap: false });
+  await openLocation(page);
+  await captureWhenVisible(page, 'Map unavailable', 'location-no-map');
+
+  await circle.admin.api.patch('/circles/{id}/members/{userId}', {
+    path: { id: circle.id, userId: member.id },
+    body: { rights: { location: false, vitals: false } },
+  });
+  await captureWhenVisible(page, /^Ask an admin of/, 'location-not-permitted');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await openVitals(page);
+  await captureWhenVisible(page, 'Watch vitals', 'vitals-not-permitted');
+});
+
+for (const [name, openScreen] of [
+  ['vitals', openVitals],
+  ['location', openLocation],
+] as const) {
+  test(`${name} loading and error`, async ({ openApp }) => {
+    const circle = await createTestCircle();
+    const page = await openApp({ user: circle.admin });
+    let releaseResponses = () => {};
+    const released = new Promise<void>(resolve => (releaseResponses = resolve));
+    await page.route(`**/circles/*/${name}`, async route => {
+      await released;
+      await route.fulfill({
+        status: 500,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+      });
+    });
+    await openScreen(page);
+
+    await expect(page.getByLabel('Loading').last()).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+    releaseResponses();
+    await captureWhenVisible(page, 'Retry', `${name}-error`);
+  });
+}
