@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { useSyncExternalStore } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import { ThemeProvider } from '../../src/theme';
 import { PreviewDialogHost } from './PreviewDialogs';
@@ -30,5 +31,8 @@ function Preview() {
     </>
   );
 }
+
+// On by default on phones. In a browser it hides inactive tabs.
+enableScreens();
 
 registerRootComponent(Preview);

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { WatchIllustration } from '../../components/WatchIllustration';
-import { spacing, useTheme } from '../../theme';
+import { getTextStyle, spacing, useTheme } from '../../theme';
 import {
   formatImei,
   imeiSchema,
@@ -14,6 +14,9 @@ import {
   pairingSchema,
 } from './formSchemas';
 import { PairingCodeField } from './PairingCodeField';
+
+/** The largest text scale at which all 15 digits fit the field. */
+const IMEI_MAX_SCALE = 1.6;
 
 export function usePairingForm() {
   return useForm({
@@ -23,12 +26,14 @@ export function usePairingForm() {
 }
 
 function ImeiField({ value, onChangeText, ...props }: TextFieldProps) {
-  const { isLargeText } = useTheme();
+  const { isLargeText, fontScale } = useTheme();
   return (
     <TextField
       {...props}
       keyboardType="number-pad"
       autoComplete="off"
+      maxFontSizeMultiplier={IMEI_MAX_SCALE}
+      style={getTextStyle('body', Math.min(fontScale, IMEI_MAX_SCALE))}
       value={value}
       onChangeText={text => onChangeText?.(formatImei(text))}
       trailing={

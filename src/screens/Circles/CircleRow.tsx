@@ -15,7 +15,7 @@ import { getCircleStatus } from './circleStatus';
 
 export function CircleRow({ circle }: { circle: Schemas['Circle'] }) {
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
   const { selectedCircle, selectCircle } = useCircleSelection();
   const status = getCircleStatus(circle, useNow(), useIsOffline());
 
@@ -27,9 +27,13 @@ export function CircleRow({ circle }: { circle: Schemas['Circle'] }) {
   return (
     <View style={styles.row}>
       <Touchable onPress={openCircle} style={styles.summary}>
-        {!isLargeText && <Avatar name={circle.name} size={48} isWearer />}
+        {!isLargeText && !isNarrow && (
+          <Avatar name={circle.name} size={48} isWearer />
+        )}
         <View style={styles.texts}>
-          <Text variant="header">{circle.name}</Text>
+          <Text variant="header" maxScale={1.5}>
+            {circle.name}
+          </Text>
           <Text
             variant={status.color === 'textSecondary' ? 'secondary' : 'label'}
             color={status.color}
