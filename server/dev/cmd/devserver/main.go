@@ -13,6 +13,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"kinbell.app/server/dev/devdb"
 	"kinbell.app/server/internal/httpserver"
 )
 
@@ -28,9 +29,10 @@ type settings struct {
 
 func main() {
 	shouldSeed := flag.Bool("seed", true, "create the sample circle if the database does not have it")
+	shouldReset := flag.Bool("reset", false, "drop the database first")
 	flag.Parse()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx, *shouldSeed)
+	err := run(ctx, *shouldSeed, *shouldReset)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -38,7 +40,7 @@ func main() {
 	}
 }
 
-func run(ctx context.Context, shouldSeed bool) error {
+func run(ctx context.Context, shouldSeed, shouldReset bool) error {
 	settings, err := env.ParseAs[settings]()
 	if err != nil {
 		return err
@@ -49,6 +51,11 @@ func run(ctx context.Context, shouldSeed bool) error {
 		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
 	}
 	settings.publicURL, settings.shouldSeed = fmt.Sprintf("http://localhost:%d", listener.Addr().(*net.TCPAddr).Port), shouldSeed
+	if shouldReset {
+		if err := devdb.Drop(ctx, settings.DatabaseURL); err != nil {
+			return err
+		}
+	}
 
 	server := &devServer{}
 	defer server.close()
