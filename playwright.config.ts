@@ -60,7 +60,7 @@ export default defineConfig({
   webServer: [
     {
       ...serverDefaults,
-      command: 'go run ./dev/cmd/devserver',
+      command: 'go run ./dev/cmd/devserver -reset',
       cwd: 'server',
       env: { HTTP_ADDR: `127.0.0.1:${API_PORT}`, DATABASE_URL, GATEWAY_TOKEN },
       url: `${API_URL}/readyz`,

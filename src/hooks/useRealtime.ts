@@ -1,18 +1,10 @@
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../contexts/ServicesContext';
 import type { EventPayload, EventType } from '../services/realtime/frames';
 import type { RealtimeClient } from '../services/realtime/RealtimeClient';
 
 export function useRealtime(): RealtimeClient {
   return useServices().realtime;
-}
-
-export function useIsRealtimeConnected(): boolean {
-  const realtime = useRealtime();
-  return useSyncExternalStore(
-    realtime.subscribeToConnection,
-    realtime.getIsConnected,
-  );
 }
 
 /** Calls the latest `handler` for each event of `type` while mounted. */

@@ -135,3 +135,22 @@ it.each(['Watch IMEI', 'Pairing code'])(
     });
   },
 );
+
+it('finds and sends a time zone other than that of the phone', async () => {
+  const { server } = await renderScreen(PairWatchScreen, {
+    server: createServer(),
+  });
+  await enterWatch();
+  await enterWearer();
+
+  await pressControl(/^Time zone/);
+  await fillField('City or country', 'lisbon');
+  await pressControl(/Lisbon/, 'radio');
+  await pressControl('Pair watch');
+
+  await waitFor(() =>
+    expect(server.getRequests('post', '/circles')[0]?.body).toMatchObject({
+      timeZone: 'Europe/Lisbon',
+    }),
+  );
+});
