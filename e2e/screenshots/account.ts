@@ -50,6 +50,8 @@ test('terms dialog', async ({ openApp }) => {
   const user = await createTestUser({ acceptsTerms: false });
   const page = await openApp({ user });
   await captureWhenVisible(page, 'Accept', 'terms');
+  await getButton(page, 'Delete my account instead').click();
+  await captureWhenVisible(page, 'Alerts stop', 'terms-delete-account');
 
   const failingPage = await openApp({
     user,

@@ -49,13 +49,13 @@ Kinbell tells a Care Circle when the wearer presses the button on their watch. I
 
 ## Alerts can be late or missed
 
-An alert needs a charged watch with a Wi-Fi or cellular connection, and a phone that is on, online and allowed to show notifications. Silent mode and Do Not Disturb can hide it. Locations can be inexact or out of date. Do not make Kinbell the wearer's only way to get help.
+An alert needs a charged watch with a Wi-Fi or cellular connection, and a phone that is on, online and allowed to show notifications. Silent mode and Do Not Disturb can hide it. Locations can be inexact or out of date. Do not make Kinbell the wearer’s only way to get help.
 
 ## Not medical advice
 
 The planner shows what was confirmed on the watch, which may differ from what really happened. Nothing in Kinbell replaces a doctor or pharmacist.
 
-## The wearer's consent
+## The wearer’s consent
 
 Pair a watch only if its wearer, or someone legally entitled to decide for them, has agreed. Tell the wearer who is in their circle and what each person can see. Never use Kinbell to follow someone without their knowledge.
 
@@ -65,9 +65,9 @@ You must be an adult and give your real name and a phone number that reaches you
 
 ## What Kinbell stores
 
-About you: your name, email address, phone number, a scrambled form of your password, your notification settings and the address that notifications are sent to. Kinbell never reads your phone's location, microphone or contacts.
+About you: your name, email address, phone number, a scrambled form of your password, your notification settings and the address that notifications are sent to. Kinbell never reads your phone’s location, microphone or contacts.
 
-About the wearer: their name, birth year, phone number and time zone, the watch's identity, locations and battery reports, alerts, messages, planner tasks and any emergency info that an admin enters.
+About the wearer: their name, birth year, phone number and time zone, the watch’s identity, locations and battery reports, alerts, messages, planner tasks and any emergency info that an admin enters.
 
 ## Who can see it
 
@@ -77,7 +77,7 @@ The people in a circle see your name and phone number, and its admins decide wha
 
 Locations and battery reports are kept for 30 days, apart from the latest one and the location of an alert. Alerts are kept for 2 years. An admin can delete a circle and all of its history at any time.
 
-You can delete your account under Profile. Your name, email address and phone number are erased. Your messages and your part in past alerts stay with the circle, under the name "Former member".
+You can delete your account under Profile. Your name, email address and phone number are erased. Your messages and your part in past alerts stay with the circle, under the name “Former member”.
 
 ## Availability and responsibility
 

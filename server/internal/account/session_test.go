@@ -1,6 +1,7 @@
 package account_test
 
 import (
+	"math/rand/v2"
 	"net/http"
 	"testing"
 	"time"
@@ -79,6 +80,24 @@ func TestRefreshSession_UsingTheSuccessorRefusesThePreviousToken(t *testing.T) {
 	postRefresh(server, first.RefreshToken).RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidRefreshToken)
 
 	postRefresh(server, third.RefreshToken).RequireSuccess()
+}
+
+func TestRefreshSession_TokenIsValidUntilALaterGenerationIsUsed(t *testing.T) {
+	server := apptest.StartServer(t)
+	random := rand.New(rand.NewPCG(1, 2))
+	tokensByGeneration := map[int]string{0: server.SignUp("Anna").GetSession().RefreshToken}
+	usedGeneration := 0
+
+	for range 100 {
+		generation := max(0, len(tokensByGeneration)-1-random.IntN(4))
+		response := postRefresh(server, tokensByGeneration[generation])
+
+		require.Equal(t, generation >= usedGeneration, response.Status == http.StatusOK, "generation %d after %d", generation, usedGeneration)
+		if response.Status == http.StatusOK {
+			usedGeneration = generation
+			tokensByGeneration[generation+1] = apptest.Decode[api.Session](response).RefreshToken
+		}
+	}
 }
 
 func TestRefreshSession_ExpiresAfter180DaysWithoutUse(t *testing.T) {

@@ -23,7 +23,7 @@ const DELETE_CONFIRMATION = {
 
 interface DeleteAccountFormProps {
   /** Called when the server finds a circle with no other admin that the cached list lacks. */
-  onLastAdmin: () => unknown;
+  onLastAdmin?: () => unknown;
 }
 
 export function DeleteAccountForm({ onLastAdmin }: DeleteAccountFormProps) {
@@ -40,7 +40,8 @@ export function DeleteAccountForm({ onLastAdmin }: DeleteAccountFormProps) {
   const submitForm = form.handleSubmit(async body => {
     if (await dialogs.confirm(DELETE_CONFIRMATION)) {
       deleteAccount.mutate(body, {
-        onError: error => getErrorCode(error) === 'last_admin' && onLastAdmin(),
+        onError: error =>
+          getErrorCode(error) === 'last_admin' && onLastAdmin?.(),
       });
     }
   });

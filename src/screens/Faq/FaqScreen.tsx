@@ -40,7 +40,7 @@ function FaqList({ entries }: { entries: Schemas['FaqEntry'][] }) {
     <>
       <TextField
         label="Search"
-        placeholder="Battery, silent, invite…"
+        placeholder="Try “battery”"
         value={query}
         onChangeText={setQuery}
         autoCapitalize="none"

@@ -1,15 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { StateIllustration } from '../../components/StateIllustration';
 import { EmptyState } from '../../components/StateViews';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { useRequestPasswordReset } from '../../hooks/useAccount';
 import type { RootScreenProps } from '../../navigation/types';
+import { useTheme } from '../../theme';
 import { emailSchema } from '../../utils/validation';
 import { EmailField } from '../Account/AccountFields';
 import { useFieldErrors } from '../Account/useFieldErrors';
@@ -20,6 +23,7 @@ export function ForgotPasswordScreen({
   navigation,
   route,
 }: RootScreenProps<'ForgotPassword'>) {
+  const { isNarrow, isLargeText } = useTheme();
   const form = useForm({
     resolver: zodResolver(resetSchema),
     defaultValues: { email: route.params?.email ?? '' },
@@ -29,7 +33,7 @@ export function ForgotPasswordScreen({
   const submitForm = form.handleSubmit(body => {
     if (!requestReset.isPending) requestReset.mutate(body);
   });
-  const header = <BackHeader title="Reset your password" />;
+  const header = <BackHeader title="Reset password" />;
 
   if (requestReset.isSuccess) {
     return (
@@ -59,7 +63,12 @@ export function ForgotPasswordScreen({
 
   return (
     <Screen backdrop="washed" header={header}>
-      <Text color="textSecondary">
+      {!isNarrow && !isLargeText && (
+        <View style={styles.illustration}>
+          <StateIllustration icon="lock-reset" tone="primary" />
+        </View>
+      )}
+      <Text color="textSecondary" align="center">
         Enter the email you signed up with, and we’ll send you a link to choose
         a new password.
       </Text>
@@ -79,3 +88,5 @@ export function ForgotPasswordScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ illustration: { alignItems: 'center' } });

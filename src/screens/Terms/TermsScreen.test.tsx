@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { buildUser } from '../../../dev/testing/fixtures';
-import { pressControl } from '../../../dev/testing/interactions';
+import { fillField, pressControl } from '../../../dev/testing/interactions';
 import { renderWithProviders } from '../../../dev/testing/renderScreen';
 import { RootNavigator } from '../../navigation/RootNavigator';
 
@@ -84,6 +84,24 @@ it('warns an existing user that declining stops alerts', async () => {
     }),
   );
   expect(server.getRequests('post', '/auth/logout')).toEqual([]);
+});
+
+it('deletes the account of a user who does not accept', async () => {
+  const { server } = await renderTerms(
+    '1',
+    createServer().respond('delete', '/me'),
+  );
+
+  await pressControl('Delete my account instead');
+  await fillField('Password', 'correct horse');
+  await pressControl('Delete my account');
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' }),
+  ).toBeOnTheScreen();
+  expect(server.getRequests('delete', '/me')).toMatchObject([
+    { body: { password: 'correct horse' } },
+  ]);
 });
 
 it('offers no Accept for terms that did not load', async () => {

@@ -19,6 +19,7 @@ import {
   TermsText,
 } from '../Account/TermsText';
 import { WaitingAlertNotice } from '../Account/WaitingAlertNotice';
+import { DeleteAccountLink } from './DeleteAccountLink';
 
 const DECLINE_CONFIRMATION = {
   title: 'Decline and sign out?',
@@ -29,7 +30,7 @@ const DECLINE_CONFIRMATION = {
 
 export function TermsScreen() {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const insets = useSafeAreaInsets();
   const runAction = useAction();
   const { acceptTerms, signOut } = useSession();
@@ -62,7 +63,9 @@ export function TermsScreen() {
             tabIndex={0}
             contentContainerStyle={styles.content}
           >
-            <IconSquare icon="file-document-outline" tone="accent" />
+            {!isNarrow && (
+              <IconSquare icon="file-document-outline" tone="accent" />
+            )}
             <View>
               <Text role="heading" variant="headline">
                 {hasAcceptedBefore ? 'Our terms have changed' : 'Terms of use'}
@@ -79,7 +82,12 @@ export function TermsScreen() {
               skeleton={<TermsSkeleton />}
               hasOfflineBar={false}
             >
-              {({ body }) => <TermsText body={body} />}
+              {({ body }) => (
+                <>
+                  <TermsText body={body} />
+                  <DeleteAccountLink />
+                </>
+              )}
             </QueryView>
           </ScrollView>
           <LinearGradient
