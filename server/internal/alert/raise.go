@@ -44,6 +44,11 @@ type Position struct {
 
 // Raise creates the alert for press with its pushes, or finds the alert that press repeats.
 func (s *Service) Raise(ctx context.Context, press Press) (uuid.UUID, error) {
+	if err := s.raiseSlots.Acquire(ctx, 1); err != nil {
+		return uuid.Nil, fmt.Errorf("wait for an alert connection: %w", err)
+	}
+	defer s.raiseSlots.Release(1)
+
 	now := s.Clock.Now()
 	isTimeReplaced := press.SentTime.After(now.Add(maxTimeAhead)) || press.SentTime.Before(now.Add(-maxTimeAge))
 	pressedAt := press.SentTime
