@@ -203,7 +203,7 @@ test('a tapped push opens the thread', async ({ openApp }) => {
   const page = await openApp({ user: circle.admin, showsPushes: true });
 
   await postTextRecord(circle, 'Back from my walk');
-  await getButton(page, /^Rose Whitfield.*Back from my walk/).click();
+  await getButton(page, 'Notification: Rose Whitfield').click();
 
   await expect(getMessageRow(page, 'Back from my walk')).toBeVisible();
 });
@@ -215,14 +215,14 @@ test('scrolling back loads earlier pages', async ({ openApp }) => {
   }
   const page = await openApp({ user: circle.admin });
   await openMessagesTab(page);
-  await getMessageRow(page, 'Note 70').hover();
+  await page.getByTestId('message-list').hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
     await expect(getMessageRow(page, 'Note 1')).toBeInViewport({
       timeout: 500,
     });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 
   await getButton(page, 'Go to the latest message').click();
   await expect(getMessageRow(page, 'Note 70')).toBeInViewport();

@@ -18,9 +18,10 @@ import {
   spacing,
   useTheme,
 } from '../../theme';
-import { getFirstName } from '../../utils/names';
 
-const INPUT_MAX_HEIGHT = 136;
+const INPUT_MAX_HEIGHT = 132;
+/** Past this length at normal text size, the counter moves under the text to free its width. */
+const INLINE_COUNTER_MAX_LENGTH = 36;
 
 function getDisabledReason(circle: Schemas['Circle']): string | undefined {
   const actor = circle.role === 'admin' ? 'You' : 'An admin';
@@ -40,13 +41,16 @@ interface ComposerProps {
 
 export function Composer({ circle, onSend }: ComposerProps) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, isLargeText } = useTheme();
   const queue = useMessageQueue();
   const draft = useDraft(circle.id);
   const [isFocused, setIsFocused] = useState(false);
   const disabledReason = getDisabledReason(circle);
   const isDisabled = disabledReason !== undefined;
   const isAtLimit = draft.length >= MAX_MESSAGE_LENGTH;
+
+  const isStacked =
+    draft.length > INLINE_COUNTER_MAX_LENGTH / (isLargeText ? 3 : 1);
 
   function sendDraft() {
     queue.sendDraft(circle.id);
@@ -66,6 +70,7 @@ export function Composer({ circle, onSend }: ComposerProps) {
         <View
           style={[
             styles.box,
+            isStacked && styles.boxStacked,
             isFocused && styles.boxFocused,
             isDisabled && styles.boxDisabled,
           ]}
@@ -74,7 +79,7 @@ export function Composer({ circle, onSend }: ComposerProps) {
             aria-label="Message"
             aria-disabled={isDisabled}
             accessibilityHint={disabledReason}
-            placeholder={`Message ${getFirstName(circle.name)}`}
+            placeholder="Message"
             placeholderTextColor={colors.textSecondary}
             value={draft}
             onChangeText={text => queue.setDraft(circle.id, text)}
@@ -87,13 +92,16 @@ export function Composer({ circle, onSend }: ComposerProps) {
             submitBehavior="blurAndSubmit"
             keyboardAppearance={isDark ? 'dark' : 'light'}
             maxFontSizeMultiplier={getMaxScale('body')}
-            style={styles.input}
+            style={[
+              styles.input,
+              isStacked ? styles.inputStacked : styles.inputInline,
+            ]}
           />
           <Text
             variant={isAtLimit ? 'label' : 'secondary'}
             color={isAtLimit ? 'warning' : 'textSecondary'}
             maxScale={1.2}
-            style={styles.counter}
+            style={[styles.counter, isStacked && styles.counterStacked]}
           >
             {`${draft.length}/${MAX_MESSAGE_LENGTH}`}
           </Text>
@@ -124,6 +132,7 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => ({
     borderRadius: sizes.input / 2,
     backgroundColor: colors.background,
   },
+  boxStacked: { flexDirection: 'column', alignItems: 'stretch' },
   boxFocused: { borderColor: colors.accent },
   boxDisabled: {
     borderColor: colors.border,
@@ -131,14 +140,22 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   },
   input: {
     ...getTextStyle('body', fontScale),
-    flex: 1,
-    minWidth: 0,
     maxHeight: INPUT_MAX_HEIGHT,
     paddingLeft: spacing.lg + 2,
     paddingRight: spacing.sm,
+    color: colors.text,
+  },
+  inputInline: {
+    flex: 1,
+    minWidth: 0,
     paddingTop: spacing.md + 2,
     paddingBottom: spacing.md + 2,
-    color: colors.text,
+  },
+  inputStacked: {
+    marginTop: spacing.md + 2,
+    paddingTop: 0,
+    paddingBottom: 0,
+    paddingRight: spacing.lg,
   },
   counter: {
     alignSelf: 'flex-end',
@@ -146,5 +163,6 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => ({
     marginBottom: spacing.md + 3,
     fontVariant: ['tabular-nums'],
   },
+  counterStacked: { marginBottom: spacing.sm },
   send: { marginBottom: (sizes.input - sizes.touchTarget) / 2 },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useMessageQueue } from '../../contexts/MessageQueueContext';
+import { useSelectedCircle } from '../../contexts/SelectedCircleContext';
 import { useNow } from '../../hooks/useNow';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatDay } from '../../utils/time';
@@ -41,6 +42,7 @@ export const MessageRow = memo(function MessageRow({
 }: MessageRowProps) {
   const styles = useStyles();
   const queue = useMessageQueue();
+  const { hasWatch, watchRights } = useSelectedCircle();
   const { message, sender, startsDay, unsent, canResend } = row;
   const { wearerId, body, audioUrl, durationSec } = message;
 
@@ -65,7 +67,7 @@ export const MessageRow = memo(function MessageRow({
       </View>
       <MessageCaption row={row} />
       {unsent?.status === 'failed' && <FailureActions unsent={unsent} />}
-      {canResend && body && (
+      {canResend && body && hasWatch && watchRights.receiveMessages && (
         <Button
           variant="secondary"
           size="compact"

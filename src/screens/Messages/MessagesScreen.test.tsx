@@ -107,6 +107,31 @@ describe('thread', () => {
     expect(await screen.findByText('Back from my walk')).toBeOnTheScreen();
   });
 
+  it('loads the earlier page when the end was reached during a refetch', async () => {
+    const firstPage = {
+      items: [buildMessage({ id: '2' })],
+      nextCursor: 'earlier',
+    };
+    const server = createServer().respond('get', THREAD_PATH, firstPage);
+    await renderThread(server);
+    const list = await screen.findByTestId('message-list');
+    let finishRefetch: (page: Schemas['MessagePage']) => void = jest.fn();
+    server.respond('get', THREAD_PATH, ({ query }) =>
+      query.cursor === 'earlier'
+        ? { items: [buildWearerMessage({ id: '1' })], nextCursor: null }
+        : new Promise(resolve => (finishRefetch = resolve)),
+    );
+    await connectSocket();
+    await waitFor(() =>
+      expect(server.getRequests('get', THREAD_PATH)).toHaveLength(2),
+    );
+
+    fireEvent(list, 'endReached');
+    await act(async () => finishRefetch(firstPage));
+
+    expect(await screen.findByText('Back from my walk')).toBeOnTheScreen();
+  });
+
   it('marks the newest message as read', async () => {
     const server = createServer([buildWearerMessage({ id: 'newest' })])
       .respond(

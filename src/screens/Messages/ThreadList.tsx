@@ -1,4 +1,4 @@
-import { useState, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -19,6 +19,23 @@ const SCROLL_ANCHOR = {
 };
 
 type MessagesQuery = ReturnType<typeof useMessages>;
+
+/**
+ * Returns the handler of `onEndReached`. The list reports its end only once,
+ * so a report during a refetch is kept until the next page can be requested.
+ */
+function useEarlierPages(query: MessagesQuery): () => void {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const [reachedId, setReachedId] = useState<string>();
+  const oldestId = data?.at(-1)?.id;
+  const shouldFetch =
+    reachedId === oldestId && hasNextPage && !isFetching && !isError;
+
+  useEffect(() => {
+    if (shouldFetch) void fetchNextPage();
+  }, [shouldFetch, fetchNextPage]);
+  return () => setReachedId(oldestId);
+}
 
 /** Stands above the oldest row while earlier messages load or after that failed. */
 function EarlierMessages({ query }: { query: MessagesQuery }) {
@@ -59,14 +76,9 @@ export function ThreadList({
 }: ThreadListProps) {
   const playback = useClipPlayback();
   const isOffline = useIsOffline();
+  const handleEndReached = useEarlierPages(query);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const hasRefreshFailed = query.isError && !query.isFetchNextPageError;
-
-  function loadEarlierMessages() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      void query.fetchNextPage();
-    }
-  }
 
   return (
     <>
@@ -87,7 +99,7 @@ export function ThreadList({
         keyExtractor={row => row.message.id}
         renderItem={({ item }) => <MessageRow row={item} playback={playback} />}
         ListFooterComponent={<EarlierMessages query={query} />}
-        onEndReached={loadEarlierMessages}
+        onEndReached={handleEndReached}
         onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) =>
           setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
