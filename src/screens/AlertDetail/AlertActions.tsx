@@ -97,7 +97,7 @@ export function AlertActions({
     <>
       {isOffline && (
         <Text variant="secondary" color="warning" align="center" maxScale={1.3}>
-          Reconnect to answer. Calls still work.
+          Reconnect to answer, or try calling.
         </Text>
       )}
       {isOpen ? (

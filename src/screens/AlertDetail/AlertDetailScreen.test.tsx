@@ -148,7 +148,7 @@ describe('an open alert', () => {
 
     expect(getButton('I’m handling this')).toBeDisabled();
     expect(
-      screen.getByText('Reconnect to answer. Calls still work.'),
+      screen.getByText('Reconnect to answer, or try calling.'),
     ).toBeOnTheScreen();
   });
 
