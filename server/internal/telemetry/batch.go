@@ -11,34 +11,42 @@ import (
 	"kinbell.app/server/internal/postgres"
 	"kinbell.app/server/internal/telemetry/telemetrydb"
 	"kinbell.app/server/internal/vitals"
+	"kinbell.app/server/internal/wearer"
 )
 
 // lockedWearers maps an IMEI to its wearer.
 type lockedWearers map[string]*telemetrydb.LockAvailableWearersRow
 
-// batch collects the rows of one transaction.
-type batch struct {
-	reports telemetrydb.InsertReportsParams
-	fixes   telemetrydb.InsertFixesParams
-	cycles  map[uuid.UUID]*vitals.DischargeCycle
-	// contactTimes has the newest time of each wearer's records that are not repeats.
-	contactTimes map[uuid.UUID]time.Time
-}
-
 // storeRecords stores the records whose wearers it can lock without waiting, and returns those wearers.
 func (w *Writer) storeRecords(ctx context.Context, tx *postgres.Tx, requests []request) (lockedWearers, error) {
 	locked, err := lockAvailableWearers(ctx, tx, requests)
+	if err != nil || len(locked) == 0 {
+		return nil, err
+	}
+	var columns telemetrydb.InsertRecordsParams
+	cycles := map[uuid.UUID]*vitals.DischargeCycle{}
+	for _, queued := range requests {
+		switch target := locked[queued.IMEI]; {
+		case target == nil:
+		case queued.Report != nil:
+			appendReport(&columns, target.ID, queued.Record)
+			cycles[target.ID] = &vitals.DischargeCycle{
+				WearerID: target.ID, LowBatteryReportAt: target.LowBatteryReportAt, WatchReplacedAt: target.WatchReplacedAt,
+			}
+		case target.CanShareLocation:
+			appendFix(&columns, target.ID, queued.Record)
+		default:
+			// The coordinates are dropped, but the record shows that the watch is online.
+			if _, err := wearer.RecordContact(ctx, tx, queued.IMEI, queued.RecordTime); err != nil {
+				return nil, err
+			}
+		}
+	}
+	inserted, err := telemetrydb.New(tx).InsertRecords(ctx, columns)
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("insert records: %w", err)
 	}
-	rows := newBatch(requests, locked)
-	if err := w.storeReports(ctx, tx, rows); err != nil {
-		return nil, err
-	}
-	if err := w.storeFixes(ctx, tx, rows); err != nil {
-		return nil, err
-	}
-	return locked, storeContacts(ctx, tx, rows)
+	return locked, w.applyEffects(ctx, tx, inserted, cycles)
 }
 
 func lockAvailableWearers(ctx context.Context, tx *postgres.Tx, requests []request) (lockedWearers, error) {
@@ -57,111 +65,55 @@ func lockAvailableWearers(ctx context.Context, tx *postgres.Tx, requests []reque
 	return locked, nil
 }
 
-func newBatch(requests []request, locked lockedWearers) *batch {
-	rows := &batch{cycles: map[uuid.UUID]*vitals.DischargeCycle{}, contactTimes: make(map[uuid.UUID]time.Time, len(locked))}
-	for _, queued := range requests {
-		switch target := locked[queued.IMEI]; {
-		case target == nil:
-		case queued.Report != nil:
-			rows.addReport(target.ID, queued.Record)
-			rows.cycles[target.ID] = &vitals.DischargeCycle{
-				WearerID: target.ID, LowBatteryReportAt: target.LowBatteryReportAt, WatchReplacedAt: target.WatchReplacedAt,
-			}
-		case target.CanShareLocation:
-			rows.addFix(target.ID, queued.Record)
-		default:
-			// The coordinates are dropped, but the record shows that the watch is online.
-			rows.addContact(target.ID, queued.RecordTime)
-		}
-	}
-	return rows
+func appendReport(columns *telemetrydb.InsertRecordsParams, wearerID uuid.UUID, record Record) {
+	columns.ReportWearerIds = append(columns.ReportWearerIds, wearerID)
+	columns.ReportTimes = append(columns.ReportTimes, record.RecordTime)
+	columns.ReportSentTimes = append(columns.ReportSentTimes, record.SentTime)
+	columns.BatteryPcts = append(columns.BatteryPcts, record.Report.BatteryPct)
+	columns.Charging = append(columns.Charging, record.Report.Charging)
+	columns.WifiConnected = append(columns.WifiConnected, record.Report.WifiConnected)
+	columns.WifiNames = append(columns.WifiNames, record.Report.WifiName)
+	columns.CellConnected = append(columns.CellConnected, record.Report.CellConnected)
+	columns.CellBars = append(columns.CellBars, record.Report.CellBars)
 }
 
-func (b *batch) addReport(wearerID uuid.UUID, record Record) {
-	reports, report := &b.reports, record.Report
-	reports.WearerIds = append(reports.WearerIds, wearerID)
-	reports.RecordTimes = append(reports.RecordTimes, record.RecordTime)
-	reports.SentTimes = append(reports.SentTimes, record.SentTime)
-	reports.BatteryPcts = append(reports.BatteryPcts, report.BatteryPct)
-	reports.Charging = append(reports.Charging, report.Charging)
-	reports.WifiConnected = append(reports.WifiConnected, report.WifiConnected)
-	reports.WifiNames = append(reports.WifiNames, report.WifiName)
-	reports.CellConnected = append(reports.CellConnected, report.CellConnected)
-	reports.CellBars = append(reports.CellBars, report.CellBars)
-}
-
-func (b *batch) addFix(wearerID uuid.UUID, record Record) {
-	fixes, fix := &b.fixes, record.Fix
-	// InsertFixes fails on two rows with the same key.
-	for index, otherID := range fixes.WearerIds {
-		if otherID == wearerID && (fixes.RecordTimes[index].Equal(record.RecordTime) || fixes.SentTimes[index].Equal(record.SentTime)) {
+// appendFix drops a repeat of a fix in columns, because ON CONFLICT DO UPDATE fails on two rows with one key.
+func appendFix(columns *telemetrydb.InsertRecordsParams, wearerID uuid.UUID, record Record) {
+	for index, otherID := range columns.FixWearerIds {
+		if otherID == wearerID && (columns.FixTimes[index].Equal(record.RecordTime) || columns.FixSentTimes[index].Equal(record.SentTime)) {
 			return
 		}
 	}
-	fixes.WearerIds = append(fixes.WearerIds, wearerID)
-	fixes.RecordTimes = append(fixes.RecordTimes, record.RecordTime)
-	fixes.SentTimes = append(fixes.SentTimes, record.SentTime)
-	fixes.Lats = append(fixes.Lats, fix.Lat)
-	fixes.Lngs = append(fixes.Lngs, fix.Lng)
-	fixes.AccuraciesM = append(fixes.AccuraciesM, fix.AccuracyM)
-	fixes.Sources = append(fixes.Sources, string(fix.Source))
+	columns.FixWearerIds = append(columns.FixWearerIds, wearerID)
+	columns.FixTimes = append(columns.FixTimes, record.RecordTime)
+	columns.FixSentTimes = append(columns.FixSentTimes, record.SentTime)
+	columns.Lats = append(columns.Lats, record.Fix.Lat)
+	columns.Lngs = append(columns.Lngs, record.Fix.Lng)
+	columns.AccuraciesM = append(columns.AccuraciesM, record.Fix.AccuracyM)
+	columns.Sources = append(columns.Sources, string(record.Fix.Source))
 }
 
-func (b *batch) addContact(wearerID uuid.UUID, recordTime time.Time) {
-	if recordTime.After(b.contactTimes[wearerID]) {
-		b.contactTimes[wearerID] = recordTime
-	}
-}
-
-func (w *Writer) storeReports(ctx context.Context, tx *postgres.Tx, rows *batch) error {
-	if len(rows.reports.WearerIds) == 0 {
-		return nil
-	}
-	inserted, err := telemetrydb.New(tx).InsertReports(ctx, rows.reports)
-	if err != nil {
-		return fmt.Errorf("insert vitals reports: %w", err)
-	}
-	wearerIDs := make([]uuid.UUID, len(inserted))
-	for index, report := range inserted {
-		wearerIDs[index] = report.WearerID
-		rows.addContact(report.WearerID, report.ReportedAt)
-		level := vitals.BatteryLevel{ReportedAt: report.ReportedAt, BatteryPct: report.BatteryPct, Charging: report.Charging}
-		if err := w.vitals.UpdateDischargeCycle(ctx, tx, rows.cycles[report.WearerID], level); err != nil {
+// applyEffects queues low-battery pushes, attaches fixes to alerts and announces the new records.
+func (w *Writer) applyEffects(ctx context.Context, tx *postgres.Tx, inserted []telemetrydb.InsertRecordsRow, cycles map[uuid.UUID]*vitals.DischargeCycle) error {
+	var reportWearerIDs, fixWearerIDs []uuid.UUID
+	var fixTimes []time.Time
+	for _, record := range inserted {
+		if record.IsFix {
+			fixWearerIDs, fixTimes = append(fixWearerIDs, record.WearerID), append(fixTimes, record.RecordTime)
+			continue
+		}
+		reportWearerIDs = append(reportWearerIDs, record.WearerID)
+		level := vitals.BatteryLevel{ReportedAt: record.RecordTime, BatteryPct: record.BatteryPct, Charging: record.Charging}
+		if err := w.vitals.UpdateDischargeCycle(ctx, tx, cycles[record.WearerID], level); err != nil {
 			return err
 		}
 	}
-	tx.AfterCommit(func() { w.Announcer.Announce(api.ServerFrameTypeVitalsNew, wearerIDs...) })
-	return nil
-}
-
-func (w *Writer) storeFixes(ctx context.Context, tx *postgres.Tx, rows *batch) error {
-	if len(rows.fixes.WearerIds) == 0 {
+	tx.AfterCommit(func() {
+		w.Announcer.Announce(api.ServerFrameTypeVitalsNew, reportWearerIDs...)
+		w.Announcer.Announce(api.ServerFrameTypeFixNew, fixWearerIDs...)
+	})
+	if len(fixWearerIDs) == 0 {
 		return nil
 	}
-	inserted, err := telemetrydb.New(tx).InsertFixes(ctx, rows.fixes)
-	if err != nil {
-		return fmt.Errorf("insert fixes: %w", err)
-	}
-	wearerIDs, takenAts := make([]uuid.UUID, len(inserted)), make([]time.Time, len(inserted))
-	for index, fix := range inserted {
-		wearerIDs[index], takenAts[index] = fix.WearerID, fix.TakenAt
-		rows.addContact(fix.WearerID, fix.TakenAt)
-	}
-	tx.AfterCommit(func() { w.Announcer.Announce(api.ServerFrameTypeFixNew, wearerIDs...) })
-	return w.alerts.AttachNearestFixes(ctx, tx, wearerIDs, takenAts)
-}
-
-func storeContacts(ctx context.Context, tx *postgres.Tx, rows *batch) error {
-	if len(rows.contactTimes) == 0 {
-		return nil
-	}
-	var contacts telemetrydb.RecordContactsParams
-	for wearerID, recordTime := range rows.contactTimes {
-		contacts.WearerIds = append(contacts.WearerIds, wearerID)
-		contacts.RecordTimes = append(contacts.RecordTimes, recordTime)
-	}
-	if err := telemetrydb.New(tx).RecordContacts(ctx, contacts); err != nil {
-		return fmt.Errorf("record contacts: %w", err)
-	}
-	return nil
+	return w.alerts.AttachNearestFixes(ctx, tx, fixWearerIDs, fixTimes)
 }
