@@ -56,13 +56,14 @@ test('acceptance check 7: vitals and low battery', async ({ openApp }) => {
 test('two members share one Locate now request', async ({ openApp }) => {
   const circle = await createTestCircle();
   await postLocationRecord(circle.imei);
+  const adminPage = await openApp({ user: circle.admin });
   const pages = [
-    await openApp({ user: circle.admin }),
+    adminPage,
     await openApp({ user: await addTestMember(circle) }),
   ];
   await Promise.all(pages.map(openLocation));
 
-  await getButton(pages[0], 'Locate now').click();
+  await getButton(adminPage, 'Locate now').click();
   for (const page of pages) {
     await expect(getVisibleText(page, 'Waiting for the watch…')).toBeVisible();
     await expect(getButton(page, /^Locate now, available in/)).toBeDisabled();

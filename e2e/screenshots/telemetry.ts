@@ -65,7 +65,7 @@ test('vitals', async ({ openApp }) => {
   await postBatteryHistory(circle);
   await captureWhenVisible(page, '82% battery', 'vitals');
   await page.getByRole('radio', { name: '7 days' }).click();
-  await page.getByRole('img', { name: /last 7 days/ }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('img', { name: /last 7 days/ })).toBeVisible();
   await captureScreen(page, 'vitals-week');
   await page.getByRole('radio', { name: '24 hours' }).click();
 

@@ -31,7 +31,7 @@ function useLocateStatus(request: Schemas['LocateRequest'] | null) {
 }
 
 function LocateProgress({ phase }: Pick<LocateStatus, 'phase'>) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   useAnnouncement(ANNOUNCEMENTS[phase]);
   if (phase === 'idle') return null;
   if (phase === 'timedOut') {
@@ -39,7 +39,7 @@ function LocateProgress({ phase }: Pick<LocateStatus, 'phase'>) {
       <Notice
         tone="warning"
         title={TIMEOUT_TEXT}
-        message="It may be off or out of signal."
+        message={isLargeText ? undefined : 'It may be off or out of signal.'}
       />
     );
   }

@@ -58,8 +58,9 @@ async function pressLocateNow(result: Schemas['RequestResult']) {
     LOCATION_PATH,
     buildLocation({ locateRequest: buildLocateRequest() }),
   );
-  const { id } = socket.sentFrames[0];
-  await emitServerFrame({ type: 'request:ack', id, payload: result });
+  for (const { id } of socket.sentFrames) {
+    await emitServerFrame({ type: 'request:ack', id, payload: result });
+  }
   return socket.sentFrames;
 }
 

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/StateViews';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
-import { NoWatchState } from '../Vitals/NoWatchState';
+import { NoWatchState } from '../CareCircle/NoWatchState';
 import { LocateControls } from './LocateControls';
 
 interface NoFixStateProps {

@@ -1,9 +1,12 @@
+import { differenceInMinutes } from 'date-fns';
 import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../services/api/types';
 import { createThemedStyles, spacing } from '../../theme';
+import { formatClockTime } from '../../utils/time';
 import { LOW_BATTERY_PCT } from '../../utils/watchState';
 import {
   BatteryPlot,
@@ -15,11 +18,12 @@ import {
 } from './BatteryPlot';
 import { listTimeTicks, summarizeHistory } from './chartData';
 
+const CURRENT_MINUTES = 10;
 const LABEL_HEIGHT = 20;
 const LEVEL_LABEL_WIDTH = 44;
 const TICK_LABEL_WIDTH = 56;
-/** The label of a tick this close to the end would leave the card. */
-const END_CLEARANCE = 12;
+/** A tick this close to the end is dropped: it would leave the card, or touch the end label. */
+const END_CLEARANCE = { '24h': 76, '7d': 12 };
 
 function AxisLabel({
   label,
@@ -66,10 +70,11 @@ interface BatteryChartProps {
 /** The plot with its axes and legend. Screen readers get one summary in place of all three. */
 export function BatteryChart({ history, range }: BatteryChartProps) {
   const styles = useStyles();
+  const isCurrent = differenceInMinutes(useNow(), history.to) < CURRENT_MINUTES;
   const [width, setWidth] = useState(0);
   const ticks = listTimeTicks(history, range)
     .map(tick => ({ ...tick, x: tick.fraction * (width - PLOT_PADDING) }))
-    .filter(({ x }) => x < width - END_CLEARANCE);
+    .filter(({ x }) => x < width - END_CLEARANCE[range]);
 
   return (
     <View accessible role="img" aria-label={summarizeHistory(history, range)}>
@@ -92,6 +97,12 @@ export function BatteryChart({ history, range }: BatteryChartProps) {
             style={[styles.label, styles.tick, { left: x }]}
           />
         ))}
+        {range === '24h' && (
+          <AxisLabel
+            label={isCurrent ? 'Now' : formatClockTime(history.to)}
+            style={[styles.label, styles.endLabel]}
+          />
+        )}
       </View>
       <Legend />
     </View>
@@ -111,6 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginLeft: -TICK_LABEL_WIDTH / 2,
     alignItems: 'center',
   },
+  endLabel: { top: PLOT_HEIGHT, right: 0 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,8 +10,8 @@ import { useVitals, VITALS_REFETCH_INTERVAL_MS } from '../../hooks/useVitals';
 import { toServerTime } from '../../services/serverClock';
 import { radii } from '../../theme';
 import { formatRelativeTime } from '../../utils/time';
+import { NoWatchState } from '../CareCircle/NoWatchState';
 import { getVitalsStatus } from './describeVitals';
-import { NoWatchState } from './NoWatchState';
 import { VitalsContent } from './VitalsContent';
 
 function VitalsSkeleton() {

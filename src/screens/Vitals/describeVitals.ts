@@ -40,6 +40,12 @@ const CARD_STYLES = {
   },
 } satisfies Record<VitalsStatus, Partial<StatusCardProps>>;
 
+/** Returns "about 19 h left", with a no-break space before the unit. */
+function formatTimeLeft(minutes: number): string {
+  const duration = formatDuration(Math.max(1, minutes) * secondsInMinute);
+  return `about ${duration.replace(' ', '\u00a0')} left`;
+}
+
 export function describeBatteryCard(
   vitals: Schemas['Vitals'],
   status: VitalsStatus,
@@ -65,8 +71,7 @@ export function describeBatteryCard(
     title,
     subtitle: joinDetails(
       report.charging ? 'Charging' : 'Not charging',
-      estimatedMinutesLeft !== null &&
-        `about ${formatDuration(Math.max(1, estimatedMinutesLeft) * secondsInMinute)} left`,
+      estimatedMinutesLeft !== null && formatTimeLeft(estimatedMinutesLeft),
     ),
   };
 }
