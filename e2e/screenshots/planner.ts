@@ -60,6 +60,18 @@ test('planner and task editor', async ({ openApp }) => {
   await openPlannerTab(page);
   await captureWhenVisible(page, '2 of 5 done', 'planner');
 
+  await getButton(page, /^Short walk/).click();
+  await page.getByRole('radio', { name: 'Chosen days' }).click();
+  await page.getByRole('checkbox', { checked: true }).click();
+  await getButton(page, 'Save').click();
+  await captureWhenVisible(
+    page,
+    'Choose at least one day',
+    'task-editor-no-days',
+  );
+  await getButton(page, 'Close').click();
+  await pressDialogButton(page, 'Discard');
+
   await getButton(page, /^Evening pills/).click();
   await page.getByRole('radio', { name: 'Chosen days' }).click();
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
@@ -120,8 +132,8 @@ test('planner of a member in another zone, with long texts', async ({
 test('planner and task editor without data', async ({ openApp }) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
-  const { promise: release, resolve: releaseRequests } =
-    Promise.withResolvers<void>();
+  let releaseRequests = () => {};
+  const release = new Promise<void>(resolve => (releaseRequests = resolve));
   await page.route(OCCURRENCES_URL, async route => {
     await release;
     await route.fulfill({ status: 500, json: { code: 'internal_error' } });

@@ -57,25 +57,26 @@ export function OccurrenceRow({
       <Text variant="secondary" color="textSecondary">
         {details}
       </Text>
-      {note !== null && (
-        <Text variant="secondary" color="textSecondary">
-          {note}
-        </Text>
-      )}
     </View>
+  );
+  const noteText = note !== null && (
+    <Text variant="secondary" style={styles.note}>
+      {note}
+    </Text>
   );
 
   const content =
     isLargeText || isNarrow ? (
       <Card style={styles.stackedCard}>
-        <View style={styles.stackedHeader}>
+        <View style={styles.summary}>
           <IconSquare icon={category.icon} />
-          <Text variant="bodyStrong" maxScale={1.6} style={styles.texts}>
+          <Text variant="bodyStrong" maxScale={1.6} style={styles.stackedTime}>
             {time}
           </Text>
           <Badge {...badge} />
         </View>
-        <View style={styles.row}>{texts}</View>
+        {texts}
+        {noteText}
       </Card>
     ) : (
       <View style={styles.row}>
@@ -88,9 +89,14 @@ export function OccurrenceRow({
           )}
         </View>
         <Card style={styles.card}>
-          <IconSquare icon={category.icon} />
-          {texts}
-          <Badge {...badge} />
+          <View style={styles.summary}>
+            <IconSquare icon={category.icon} />
+            <View style={styles.wrappingLine}>
+              {texts}
+              <Badge {...badge} />
+            </View>
+          </View>
+          {noteText}
         </Card>
       </View>
     );
@@ -110,23 +116,31 @@ export function OccurrenceRow({
   );
 }
 
-const useStyles = createThemedStyles(({ fontScale }) => ({
+const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   time: { minWidth: 46 * fontScale, alignItems: 'flex-end' },
   card: {
     flex: 1,
     minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm + 2,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md - 1,
   },
-  texts: { flex: 1 },
-  stackedCard: { gap: spacing.sm, padding: spacing.md },
-  stackedHeader: {
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
+  // A long title takes the whole line and moves the badge below it.
+  wrappingLine: {
+    flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm + 2,
+    gap: spacing.xs + 2,
   },
+  texts: { flexGrow: 1, maxWidth: '100%' },
+  note: {
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  stackedTime: { flex: 1 },
+  stackedCard: { gap: spacing.sm, padding: spacing.md },
 }));

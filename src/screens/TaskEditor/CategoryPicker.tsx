@@ -25,7 +25,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
       hint={
         value === 'medication'
           ? 'The circle is notified if it’s missed.'
-          : 'Only missed medication notifies the circle.'
+          : 'No notification if it’s missed.'
       }
     >
       <View role="radiogroup" aria-label="Category" style={styles.options}>
@@ -55,14 +55,14 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, fontScale, isNarrow }) => ({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 1 },
   option: {
     flexGrow: 1,
     flexBasis: isNarrow || fontScale > 1 ? '45%' : '20%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: isNarrow ? spacing.xs : spacing.md,
-    borderWidth: 2,
+    borderWidth: 1.5,
     borderColor: colors.surface,
     borderRadius: radii.card,
     backgroundColor: colors.surface,

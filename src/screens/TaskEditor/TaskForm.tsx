@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { FormField } from '../../components/FormField';
 import { BackHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
@@ -58,6 +60,7 @@ export function TaskForm({
     defaultValues: getInitialValues(task, visibleDate, clock),
   });
   const { control, formState } = form;
+  const scrollRef = useRef<ScrollView>(null);
   const allowLeave = useDiscardPrompt(formState.isDirty);
 
   const closeEditor = (message: string) => {
@@ -67,12 +70,17 @@ export function TaskForm({
   };
 
   // Callbacks of `mutate` do not run once the form is closed, so a late reply closes no other screen.
-  const submitForm = form.handleSubmit(body =>
+  const saveValues = (body: Schemas['TaskRequest']) =>
     saveTask.mutate(body, {
       onSuccess: () => closeEditor(task ? 'Task saved' : 'Task added'),
       onError: error => markRefusedFields(form, error),
-    }),
-  );
+    });
+
+  // An invalid title gets the focus. The other invalid fields are near the end and cannot get it.
+  const submitForm = () =>
+    form.handleSubmit(saveValues, errors => {
+      if (!errors.title) scrollRef.current?.scrollToEnd({ animated: false });
+    })();
 
   const confirmDelete = ({ id, title }: Schemas['Task']) =>
     runAction(
@@ -117,7 +125,11 @@ export function TaskForm({
         />
       }
       contentStyle={styles.content}
+      scrollRef={scrollRef}
     >
+      {isTodayFixed && (
+        <Notice message="Today’s reminder is already due or done, so it stays as it is." />
+      )}
       <FormField
         control={control}
         name="title"
@@ -143,15 +155,13 @@ export function TaskForm({
         hasCounter
         multiline
       />
-      {task && (
+      {task && !isTodayFixed && (
         <Text variant="secondary" color="textSecondary">
-          {isTodayFixed
-            ? 'Today’s reminder is already due or done, so changes apply from tomorrow on.'
-            : 'Changes apply from the next reminder on.'}
+          Changes apply from the next reminder on.
         </Text>
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg } });
+const styles = StyleSheet.create({ content: { gap: spacing.md + 2 } });
