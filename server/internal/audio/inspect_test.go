@@ -1,6 +1,7 @@
 package audio_test
 
 import (
+	"encoding/binary"
 	"os"
 	"path/filepath"
 	"testing"
@@ -84,6 +85,18 @@ func TestInspect_AcceptsSizeUpToLimit(t *testing.T) {
 
 	require.NoError(t, errAtLimit)
 	require.True(t, apperror.HasCode(errAboveLimit, api.ErrorCodeBodyTooLarge))
+}
+
+func TestInspect_RefusesDeeplyNestedBoxes(t *testing.T) {
+	const fileTypeBoxBytes, boxHeaderBytes = 28, 8
+	data := readTestFile(t, "tone.m4a")[:fileTypeBoxBytes]
+	for depth := uint32(600_000); depth > 0; depth-- {
+		data = append(binary.BigEndian.AppendUint32(data, depth*boxHeaderBytes), "trak"...)
+	}
+
+	_, err := audio.Inspect(data)
+
+	require.ErrorContains(t, err, "invalid_request: audio is a truncated or damaged")
 }
 
 func FuzzInspect(f *testing.F) {
