@@ -51,10 +51,7 @@ export function buildAlert(
     wearerPhone: '+13125550188',
     wearerTimeZone: 'America/Chicago',
     wearerLocalPressedAt: '2027-01-10T09:40:00',
-    // The wearer shares the zone of the test process.
-    wearerUtcOffsetMinutes: -new Date(summary.pressedAt).getTimezoneOffset(),
     emergencyNumber: '911',
-    isHandlerGone: false,
     otherOpenAlertIds: [],
     otherUnresolvedAlertIds: [],
     ...summary,

@@ -112,6 +112,11 @@ export function buildAlertSummary(
     resolver: null,
     resolvedAt: null,
     outcome: null,
+    isHandlerGone: false,
+    // The wearer shares the zone of the test process.
+    wearerUtcOffsetMinutes: -new Date(
+      overrides.pressedAt ?? now,
+    ).getTimezoneOffset(),
     ...overrides,
   };
 }

@@ -1125,7 +1125,7 @@ components:
       enum: [helped, emergency_services, false_alarm]
     AlertSummary:
       type: object
-      required: [id, wearerId, wearerName, type, status, pressedAt, receivedAt, handledByUserId, handler, acknowledgedAt, resolver, resolvedAt, outcome]
+      required: [id, wearerId, wearerName, type, status, pressedAt, receivedAt, handledByUserId, handler, acknowledgedAt, resolver, resolvedAt, outcome, wearerUtcOffsetMinutes, isHandlerGone]
       properties:
         id: { type: string, format: uuid }
         wearerId: { type: string, format: uuid }
@@ -1140,12 +1140,18 @@ components:
         resolver: { allOf: [{ $ref: '#/components/schemas/Person' }], nullable: true }
         resolvedAt: { type: string, format: date-time, nullable: true }
         outcome: { allOf: [{ $ref: '#/components/schemas/AlertOutcome' }], nullable: true }
+        wearerUtcOffsetMinutes:
+          description: The UTC offset of the wearer at the time of the press.
+          type: integer
+        isHandlerGone:
+          description: The handler of this unresolved alert has left the circle or lost the alerts right.
+          type: boolean
     Alert:
       allOf: [{ $ref: '#/components/schemas/AlertSummary' }, { $ref: '#/components/schemas/AlertDetails' }]
       x-go-type: AlertWithDetails
     AlertDetails:
       type: object
-      required: [resolvedNote, batteryPct, locationAccess, fix, newerFix, events, contacts, wearerPhone, wearerTimeZone, wearerLocalPressedAt, wearerUtcOffsetMinutes, emergencyNumber, isHandlerGone, otherOpenAlertIds, otherUnresolvedAlertIds]
+      required: [resolvedNote, batteryPct, locationAccess, fix, newerFix, events, contacts, wearerPhone, wearerTimeZone, wearerLocalPressedAt, emergencyNumber, otherOpenAlertIds, otherUnresolvedAlertIds]
       properties:
         resolvedNote: { type: string, nullable: true }
         batteryPct: { type: integer, nullable: true }
@@ -1168,13 +1174,7 @@ components:
         wearerLocalPressedAt:
           description: 'The time of the press on the clock of the wearer, as YYYY-MM-DDTHH:mm:ss.'
           type: string
-        wearerUtcOffsetMinutes:
-          description: At the time of the press.
-          type: integer
         emergencyNumber: { type: string }
-        isHandlerGone:
-          description: The handler of this unresolved alert has left the circle or lost the alerts right.
-          type: boolean
         otherOpenAlertIds: { type: array, items: { type: string, format: uuid } }
         otherUnresolvedAlertIds: { type: array, items: { type: string, format: uuid } }
     LocationAccess:

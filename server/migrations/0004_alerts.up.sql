@@ -60,7 +60,15 @@ CREATE UNIQUE INDEX ON alert_events (alert_id, kind, user_id) WHERE kind IN ('se
 
 -- The name of a deleted or absent user is empty.
 CREATE VIEW named_alerts AS
-SELECT alerts.*, wearers.name AS wearer_name, coalesce(handler.name, '') AS handler_name, coalesce(resolver.name, '') AS resolver_name
+SELECT alerts.*, wearers.name AS wearer_name, wearers.time_zone AS wearer_time_zone,
+    coalesce(handler.name, '') AS handler_name, coalesce(resolver.name, '') AS resolver_name,
+    (alerts.status = 'acknowledged' AND NOT EXISTS (
+        SELECT FROM memberships
+        WHERE memberships.wearer_id = alerts.wearer_id AND memberships.user_id = alerts.handled_by_user_id
+          AND 'alerts' = ANY(memberships.permissions)
+        -- OFFSET keeps this one index probe for each acknowledged alert.
+        OFFSET 0
+    ))::boolean AS is_handler_gone
 FROM alerts
 JOIN wearers ON wearers.id = alerts.wearer_id
 LEFT JOIN users AS handler ON handler.id = alerts.handled_by_user_id

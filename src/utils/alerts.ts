@@ -2,7 +2,7 @@ import { differenceInSeconds } from 'date-fns';
 
 import type { Schemas } from '../services/api/types';
 import { getFirstName } from './names';
-import { formatDuration } from './time';
+import { formatClockTimeAtOffset, formatDuration } from './time';
 
 type AlertSummary = Schemas['AlertSummary'];
 
@@ -47,10 +47,10 @@ export function getPersonLabel(
 
 /** Returns "Daniel is handling this" or "You’re handling this". */
 export function getHandlerTitle(
-  { handler }: AlertSummary,
+  { handler, isHandlerGone }: AlertSummary,
   viewerId: string,
 ): string {
-  if (!handler?.id) return 'A former member took this';
+  if (isHandlerGone || !handler?.id) return 'Nobody is handling this any more';
   return handler.id === viewerId
     ? 'You’re handling this'
     : `${getFirstName(handler.name)} is handling this`;
@@ -75,6 +75,17 @@ export function formatAnswerTime({
   return acknowledgedAt
     ? `Answered in ${formatDuration(differenceInSeconds(acknowledgedAt, receivedAt))}`
     : undefined;
+}
+
+/** Returns the time of `instant` on the wearer's clock, or undefined when the viewer's clock shows the same. */
+export function formatWearerTime(
+  alert: AlertSummary,
+  instant: string,
+): string | undefined {
+  const viewerOffsetMinutes = -new Date(alert.pressedAt).getTimezoneOffset();
+  return viewerOffsetMinutes === alert.wearerUtcOffsetMinutes
+    ? undefined
+    : formatClockTimeAtOffset(instant, alert.wearerUtcOffsetMinutes);
 }
 
 /** Returns "42 sec ago": during an alert, seconds matter. */

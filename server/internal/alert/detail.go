@@ -33,8 +33,6 @@ func (s *Service) Get(ctx context.Context, userID, alertID uuid.UUID) (api.Alert
 
 	locationAccess := getLocationAccess(target, permissions)
 	showsLocation := locationAccess == api.LocationAccessAllowed
-	localPressedAt := convertToLocalTime(target, row.PressedAt)
-	_, offsetSeconds := localPressedAt.Zone()
 	alert := api.Alert{AlertSummary: convertSummary(row), AlertDetails: api.AlertDetails{
 		ResolvedNote:            row.ResolvedNote,
 		BatteryPct:              row.BatteryPct,
@@ -42,8 +40,7 @@ func (s *Service) Get(ctx context.Context, userID, alertID uuid.UUID) (api.Alert
 		Events:                  buildTimeline(row, memberEvents, showsLocation),
 		WearerPhone:             target.Phone,
 		WearerTimeZone:          target.TimeZone,
-		WearerLocalPressedAt:    localPressedAt.Format("2006-01-02T15:04:05"),
-		WearerUTCOffsetMinutes:  offsetSeconds / 60,
+		WearerLocalPressedAt:    convertToLocalTime(target.TimeZone, row.PressedAt).Format("2006-01-02T15:04:05"),
 		EmergencyNumber:         target.GetEmergencyNumber(),
 		Contacts:                []api.Contact{},
 		OtherOpenAlertIds:       []uuid.UUID{},
@@ -89,11 +86,7 @@ func (s *Service) addNewerFix(ctx context.Context, alert *api.Alert, target wear
 
 func (s *Service) addContacts(ctx context.Context, alert *api.Alert, userID uuid.UUID) error {
 	members, err := access.ListMembers(ctx, s.DB, alert.WearerID, access.Alerts)
-	alert.IsHandlerGone = alert.Handler != nil
 	for _, member := range members {
-		if isUser(alert.Handler, member.ID) {
-			alert.IsHandlerGone = false
-		}
 		if member.ID != userID {
 			alert.Contacts = append(alert.Contacts, api.Contact{UserID: member.ID, Name: member.Name, Phone: member.Phone})
 		}

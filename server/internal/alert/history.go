@@ -105,17 +105,19 @@ func convertSummaries(rows []alertdb.NamedAlert, err error) ([]api.AlertSummary,
 
 func convertSummary(row alertdb.NamedAlert) api.AlertSummary {
 	summary := api.AlertSummary{
-		ID:              row.ID,
-		WearerID:        row.WearerID,
-		WearerName:      row.WearerName,
-		Type:            api.AlertType(row.Type),
-		Status:          api.AlertStatus(row.Status),
-		PressedAt:       row.PressedAt,
-		ReceivedAt:      row.ReceivedAt,
-		HandledByUserID: row.HandledByUserID,
-		AcknowledgedAt:  row.AcknowledgedAt,
-		ResolvedAt:      row.ResolvedAt,
-		Outcome:         (*api.AlertOutcome)(row.Outcome),
+		ID:                     row.ID,
+		WearerID:               row.WearerID,
+		WearerName:             row.WearerName,
+		Type:                   api.AlertType(row.Type),
+		Status:                 api.AlertStatus(row.Status),
+		PressedAt:              row.PressedAt,
+		ReceivedAt:             row.ReceivedAt,
+		HandledByUserID:        row.HandledByUserID,
+		AcknowledgedAt:         row.AcknowledgedAt,
+		ResolvedAt:             row.ResolvedAt,
+		Outcome:                (*api.AlertOutcome)(row.Outcome),
+		IsHandlerGone:          row.IsHandlerGone,
+		WearerUTCOffsetMinutes: getUTCOffsetMinutes(row.WearerTimeZone, row.PressedAt),
 	}
 	if row.AcknowledgedAt != nil {
 		summary.Handler = createPerson(row.HandledByUserID, row.HandlerName)

@@ -85,6 +85,7 @@ func (s *Service) Raise(ctx context.Context, press Press) (uuid.UUID, error) {
 		summary := api.AlertSummary{
 			ID: alertID, WearerID: target.ID, WearerName: target.Name, Type: press.Type,
 			Status: api.AlertStatusOpen, PressedAt: pressedAt, ReceivedAt: now,
+			WearerUTCOffsetMinutes: getUTCOffsetMinutes(target.TimeZone, pressedAt),
 		}
 		if err := s.locateWearer(ctx, tx, target, summary, press.Position); err != nil {
 			return err

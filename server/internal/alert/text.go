@@ -102,16 +102,21 @@ func formatFirstName(person *api.Person) string {
 }
 
 func formatLocalTime(target wearer.Wearer, instant time.Time) string {
-	return convertToLocalTime(target, instant).Format("Jan 2, 3:04 PM MST")
+	return convertToLocalTime(target.TimeZone, instant).Format("Jan 2, 3:04 PM MST")
 }
 
 // convertToLocalTime keeps UTC if the time zone cannot be loaded, because an SOS must not fail for it.
-func convertToLocalTime(target wearer.Wearer, instant time.Time) time.Time {
-	location, err := target.LoadLocation()
+func convertToLocalTime(timeZone string, instant time.Time) time.Time {
+	location, err := wearer.LoadLocation(timeZone)
 	if err != nil {
 		return instant
 	}
 	return instant.In(location)
+}
+
+func getUTCOffsetMinutes(timeZone string, instant time.Time) int {
+	_, offsetSeconds := convertToLocalTime(timeZone, instant).Zone()
+	return offsetSeconds / 60
 }
 
 func formatDuration(duration time.Duration) string {

@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"strings"
+	"sync"
 	"time"
 	_ "time/tzdata" // Time zones must not depend on the files of the host.
 
@@ -56,7 +57,21 @@ func GetFirstName(name string) string {
 
 // LoadLocation returns the time zone of the wearer.
 func (w Wearer) LoadLocation() (*time.Location, error) {
-	return time.LoadLocation(w.TimeZone)
+	return LoadLocation(w.TimeZone)
+}
+
+var locationsByName sync.Map
+
+// LoadLocation is time.LoadLocation with a cache, because that reads and parses a file on each call.
+func LoadLocation(name string) (*time.Location, error) {
+	if cached, ok := locationsByName.Load(name); ok {
+		return cached.(*time.Location), nil
+	}
+	location, err := time.LoadLocation(name)
+	if err == nil {
+		locationsByName.Store(name, location)
+	}
+	return location, err
 }
 
 func convertLookupError(err error) error {

@@ -49,18 +49,21 @@ function OpenTimerBadge({ pressedAt }: { pressedAt: string }) {
   );
 }
 
-function hasHandlerTitle({ alert, detail }: AlertHeaderProps): boolean {
-  return alert.status === 'acknowledged' && !detail?.isHandlerGone;
+function hasHandlerTitle(alert: Schemas['AlertSummary']): boolean {
+  return alert.status === 'acknowledged' && !alert.isHandlerGone;
 }
 
 function AlertTitle({
+  alert,
   color,
-  ...props
-}: AlertHeaderProps & { color: ColorName }) {
+}: {
+  alert: Schemas['AlertSummary'];
+  color: ColorName;
+}) {
   const { isNarrow } = useTheme();
   const viewerId = useCurrentUser().id;
-  const handlerTitle = hasHandlerTitle(props)
-    ? getHandlerTitle(props.alert, viewerId)
+  const handlerTitle = hasHandlerTitle(alert)
+    ? getHandlerTitle(alert, viewerId)
     : undefined;
   useAnnouncement(handlerTitle);
   return (
@@ -69,7 +72,7 @@ function AlertTitle({
       variant={isNarrow ? 'headline' : 'title'}
       color={color}
     >
-      {handlerTitle ?? getAlertTitle(props.alert)}
+      {handlerTitle ?? getAlertTitle(alert)}
     </Text>
   );
 }
@@ -85,7 +88,7 @@ function AlertFacts({
     <View>
       <Text variant="secondary" color={color}>
         {joinDetails(
-          hasHandlerTitle({ alert, detail }) && getAlertTitle(alert),
+          hasHandlerTitle(alert) && getAlertTitle(alert),
           pressTime,
           detail && describeBattery(detail),
         )}
@@ -104,7 +107,7 @@ export function AlertHeaderOverflow(props: AlertHeaderProps) {
   const { isLargeText, isNarrow } = useTheme();
   return (
     <>
-      {isLargeText && <AlertTitle {...props} color="text" />}
+      {isLargeText && <AlertTitle alert={props.alert} color="text" />}
       {(isLargeText || isNarrow) && (
         <AlertFacts {...props} color="textSecondary" />
       )}
@@ -145,7 +148,7 @@ export function AlertHeader({ alert, detail }: AlertHeaderProps) {
       </View>
       {!isLargeText && (
         <View style={styles.heading}>
-          <AlertTitle alert={alert} detail={detail} color="onFill" />
+          <AlertTitle alert={alert} color="onFill" />
           {!isNarrow && (
             <AlertFacts alert={alert} detail={detail} color="onFill" />
           )}

@@ -16,7 +16,6 @@ import {
   formatDate,
   formatTimeZoneCity,
 } from '../../utils/time';
-import { formatWearerTime } from './describeAlert';
 
 const DOT_SIZE = 11;
 

@@ -4,6 +4,7 @@ import type { Schemas } from '../../services/api/types';
 import {
   alertTypeLabels,
   formatAnswerTime,
+  formatWearerTime,
   getOutcomeLabel,
 } from '../../utils/alerts';
 import {
@@ -20,17 +21,6 @@ import {
 } from '../../utils/time';
 
 type Alert = Schemas['Alert'];
-
-/** Returns the time of `instant` on the wearer's clock, or undefined when the viewer's clock shows the same. */
-export function formatWearerTime(
-  alert: Alert,
-  instant: string,
-): string | undefined {
-  const viewerOffsetMinutes = -new Date(alert.pressedAt).getTimezoneOffset();
-  return viewerOffsetMinutes === alert.wearerUtcOffsetMinutes
-    ? undefined
-    : formatClockTimeAtOffset(instant, alert.wearerUtcOffsetMinutes);
-}
 
 /** Returns "9:40 AM for Rose in Chicago" when the zones differ. */
 export function describeWearerPressTime(alert: Alert): string | undefined {

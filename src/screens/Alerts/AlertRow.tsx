@@ -12,8 +12,10 @@ import {
   alertStatusLabels,
   alertTypeIcons,
   alertTypeLabels,
+  formatWearerTime,
   getPersonLabel,
 } from '../../utils/alerts';
+import { getFirstName } from '../../utils/names';
 import { capitalize, joinDetails } from '../../utils/text';
 import { formatClockTime } from '../../utils/time';
 
@@ -54,6 +56,7 @@ export const AlertRow = memo(function AlertRow({
   const day = isSameDay(alert.pressedAt, todayMs)
     ? 'Today'
     : format(alert.pressedAt, 'MMM d');
+  const wearerTime = formatWearerTime(alert, alert.pressedAt);
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
@@ -63,6 +66,7 @@ export const AlertRow = memo(function AlertRow({
         title={alertTypeLabels[alert.type]}
         subtitle={joinDetails(
           `${day}, ${formatClockTime(alert.pressedAt)}`,
+          wearerTime && `${wearerTime} for ${getFirstName(alert.wearerName)}`,
           person && capitalize(getPersonLabel(person, viewerId)),
         )}
         detail={<Badge {...getStatusBadge(alert)} />}

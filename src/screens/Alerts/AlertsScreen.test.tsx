@@ -52,6 +52,15 @@ function createServer(
     .respond('get', LIST_PATH, { items, nextCursor });
 }
 
+test('a row shows the wearer’s time when the zones differ', async () => {
+  const alert = buildResolvedAlert('alert-1', '2025-03-15T12:00:00Z', {
+    wearerUtcOffsetMinutes: 345,
+  });
+  await renderScreen(AlertsScreen, { server: createServer([alert]) });
+
+  expect(await screen.findByText(/5:45.PM for Rose/)).toBeOnTheScreen();
+});
+
 test('groups alerts by month, newest first', async () => {
   await renderScreen(AlertsScreen, {
     server: createServer([marchAlert, februaryAlert]),

@@ -1,22 +1,13 @@
-import { getCalendars } from 'expo-localization';
-
 import { TitleHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { NotPermittedState } from '../../components/StateViews';
 import { useSelectedCircle } from '../../contexts/SelectedCircleContext';
 import { getFirstName } from '../../utils/names';
-import { joinDetails } from '../../utils/text';
 import { AlertHistory } from './AlertHistory';
 
 export function AlertsScreen() {
   const circle = useSelectedCircle();
-  const isInOtherZone = getCalendars()[0].timeZone !== circle.timeZone;
-  const header = (
-    <TitleHeader
-      title="Alerts"
-      subtitle={joinDetails(circle.name, isInOtherZone && 'in your time')}
-    />
-  );
+  const header = <TitleHeader title="Alerts" subtitle={circle.name} />;
 
   return circle.rights.alerts ? (
     <Screen header={header} isScrollable={false}>

@@ -22,10 +22,12 @@ export function getCircleStatus(
     };
   }
   if (alert) {
-    const handlerName = alert.handler?.id
-      ? getFirstName(alert.handler.name)
-      : 'A former member';
-    return { label: `${handlerName} is handling an alert`, color: 'primary' };
+    return alert.handler && !alert.isHandlerGone
+      ? {
+          label: `${getFirstName(alert.handler.name)} is handling an alert`,
+          color: 'primary',
+        }
+      : { label: 'An alert needs someone', color: 'warning' };
   }
   if (isOffline) {
     return { label: 'Can’t check now', color: 'textSecondary' };

@@ -124,6 +124,18 @@ test('an acknowledged alert names its handler', async () => {
   expect(screen.getByText('Daniel is handling this.')).toBeOnTheScreen();
 });
 
+test('an alert whose handler has left does not claim that it is being handled', async () => {
+  const alert = buildAlertSummary({
+    ...buildAcknowledgement(DANIEL),
+    isHandlerGone: true,
+  });
+  await renderHome({ circle: buildCircle({ activeAlerts: [alert] }) });
+
+  expect(
+    screen.getByText('Nobody is handling this any more.'),
+  ).toBeOnTheScreen();
+});
+
 test('offline, it gives the age of the data and does not claim that there are no alerts', async () => {
   const { server } = await renderHome();
 
