@@ -1369,6 +1369,7 @@ components:
         messageId:
           type: string
           format: uuid
+          x-go-type: InputID
           x-oapi-codegen-extra-tags: { validate: 'required' }
     # Planner
     TaskCategory:
@@ -1533,6 +1534,7 @@ components:
         wearerId:
           type: string
           format: uuid
+          x-go-type: InputID
           x-oapi-codegen-extra-tags: { validate: 'required' }
         text:
           type: string

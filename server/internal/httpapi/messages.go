@@ -18,7 +18,7 @@ func (h *handlers) ListMessages(ctx context.Context, request ListMessagesRequest
 }
 
 func (h *handlers) MarkMessagesRead(ctx context.Context, request MarkMessagesReadRequestObject) (MarkMessagesReadResponseObject, error) {
-	return MarkMessagesRead204Response{}, h.Messages.MarkMessagesRead(ctx, getUserID(ctx), request.ID, request.Body.MessageID)
+	return MarkMessagesRead204Response{}, h.Messages.MarkMessagesRead(ctx, getUserID(ctx), request.ID, uuid.UUID(request.Body.MessageID))
 }
 
 func (h *handlers) handleMessageSend(ctx context.Context, userID uuid.UUID, frame clientFrame) (api.RequestResult, error) {

@@ -50,7 +50,6 @@ type Services struct {
 type handlers struct {
 	infra.Dependencies
 	Services
-	StrictServerInterface
 	config Config
 }
 

@@ -42,7 +42,7 @@ func (s *Service) SendMessage(ctx context.Context, userID, messageID uuid.UUID, 
 	}
 	var sent api.Message
 	err := s.DB.Transact(ctx, func(tx *postgres.Tx) error {
-		locked, err := access.LockWearer(ctx, tx, userID, request.WearerID, access.Message)
+		locked, err := access.LockWearer(ctx, tx, userID, uuid.UUID(request.WearerID), access.Message)
 		if err != nil {
 			return err
 		}

@@ -10,6 +10,7 @@ import (
 
 	"kinbell.app/server/internal/api"
 	"kinbell.app/server/internal/planner/plannerdb"
+	"kinbell.app/server/internal/wearer"
 	"kinbell.app/server/internal/postgres"
 )
 
@@ -23,7 +24,7 @@ type version struct {
 }
 
 func loadVersion(row plannerdb.TaskVersion) (version, error) {
-	location, err := time.LoadLocation(row.TimeZone)
+	location, err := wearer.LoadLocation(row.TimeZone)
 	if err != nil {
 		return version{}, fmt.Errorf("load time zone of task %s: %w", row.TaskID, err)
 	}

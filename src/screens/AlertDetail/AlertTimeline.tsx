@@ -11,6 +11,7 @@ import {
   useTheme,
   type ColorName,
 } from '../../theme';
+import { formatWearerTime } from '../../utils/alerts';
 import {
   formatClockTime,
   formatDate,
