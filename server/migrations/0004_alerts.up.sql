@@ -40,7 +40,8 @@ CREATE TABLE alerts (
 CREATE UNIQUE INDEX ON alerts (wearer_id, record_key) WHERE NOT is_time_replaced;
 CREATE INDEX ON alerts (wearer_id, pressed_at, id);
 CREATE INDEX ON alerts (wearer_id, status, pressed_at, id);
-CREATE INDEX ON alerts (pressed_at);
+-- Only retention matches this expression, so the planner cannot use it for the alerts of one wearer.
+CREATE INDEX alerts_retention_idx ON alerts (timezone('UTC', pressed_at));
 CREATE INDEX ON alerts (mail_due_at) WHERE mail_due_at IS NOT NULL;
 CREATE INDEX ON alerts (reminder_due_at) WHERE reminder_due_at IS NOT NULL;
 CREATE INDEX ON alerts (handled_by_user_id) WHERE handled_by_user_id IS NOT NULL;

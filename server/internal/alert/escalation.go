@@ -115,7 +115,9 @@ func (s *Service) remindOfOpenAlerts(ctx context.Context, tx *postgres.Tx, open 
 	if err := setReminderDue(ctx, tx, &dueAt, activeIDs...); err != nil {
 		return err
 	}
-	_, err := s.Pushes.Enqueue(ctx, tx, composeReminderPush(mostUrgent, len(active), now).createNotification(push.TypeAlertReminder, mostUrgent))
+	first := slices.MinFunc(active, func(a, b alertdb.NamedAlert) int { return a.PressedAt.Compare(b.PressedAt) })
+	text := composeReminderPush(mostUrgent, len(active), now.Sub(first.PressedAt))
+	_, err := s.Pushes.Enqueue(ctx, tx, text.createNotification(push.TypeAlertReminder, mostUrgent))
 	return err
 }
 

@@ -16,7 +16,7 @@ UPDATE alerts SET mail_due_at = NULL WHERE id = @id;
 
 -- name: CountReminderRound :exec
 UPDATE alerts SET sent_reminder_count = sent_reminder_count + 1, last_reminder_sent_at = @round_at::timestamptz
-WHERE wearer_id = @wearer_id AND status = 'open' AND received_at < @round_at
+WHERE wearer_id = @wearer_id AND status = 'open' AND received_at < @round_at AND reminder_due_at IS NOT NULL
   AND (last_reminder_sent_at IS NULL OR last_reminder_sent_at < @round_at);
 
 -- name: GetOldestUndeliveredTime :one
@@ -26,6 +26,6 @@ WHERE reminder_due_at IS NOT NULL AND status = 'open' AND sent_reminder_count = 
 
 -- name: DeleteOldAlerts :execrows
 DELETE FROM alerts WHERE id = ANY(ARRAY(
-    SELECT old.id FROM alerts AS old WHERE old.pressed_at < @before
-    ORDER BY old.pressed_at LIMIT @batch_size::integer FOR UPDATE SKIP LOCKED
+    SELECT old.id FROM alerts AS old WHERE timezone('UTC', old.pressed_at) < timezone('UTC', @before::timestamptz)
+    ORDER BY timezone('UTC', old.pressed_at) LIMIT @batch_size::integer FOR UPDATE SKIP LOCKED
 ));

@@ -58,6 +58,18 @@ func TestEscalation_SeveralOpenAlertsShareOneReminder(t *testing.T) {
 	require.Len(t, circle.anna.ListPushes(push.TypeAlertReminder), 2)
 }
 
+func TestEscalation_SharedReminderCountsFromTheFirstPress(t *testing.T) {
+	circle := createTestCircle(t)
+	circle.PostSOSRecord()
+	circle.server.AdvanceClock(30 * time.Second)
+	circle.PostSOSRecord()
+
+	circle.server.AdvanceClock(30 * time.Second)
+
+	require.Equal(t, "Nobody has answered 2 alerts. The button was first pressed 1 minute ago.",
+		circle.anna.ListPushes(push.TypeAlertReminder)[0].Body)
+}
+
 func TestEscalation_TwoInstancesSendOneReminder(t *testing.T) {
 	circle := createTestCircle(t)
 	instances := []*apptest.Server{circle.server, circle.server.StartInstance()}

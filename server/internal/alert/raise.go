@@ -44,10 +44,11 @@ type Position struct {
 
 // Raise creates the alert for press with its pushes, or finds the alert that press repeats.
 func (s *Service) Raise(ctx context.Context, press Press) (uuid.UUID, error) {
-	if err := s.raiseSlots.Acquire(ctx, 1); err != nil {
-		return uuid.Nil, fmt.Errorf("wait for an alert connection: %w", err)
+	release, err := s.raiseGate.acquire(ctx, press.IMEI)
+	if err != nil {
+		return uuid.Nil, err
 	}
-	defer s.raiseSlots.Release(1)
+	defer release()
 
 	now := s.Clock.Now()
 	isTimeReplaced := press.SentTime.After(now.Add(maxTimeAhead)) || press.SentTime.Before(now.Add(-maxTimeAge))
@@ -96,14 +97,9 @@ func (s *Service) Raise(ctx context.Context, press Press) (uuid.UUID, error) {
 }
 
 // AttachNearestFixes gives each alert pressed within 5 minutes of times[i] of wearerIDs[i] its
-// nearest stored fix. tx must have locked the wearers.
+// nearest stored fix. tx must have locked the wearers. Apps learn of it from the event of the fix.
 func (s *Service) AttachNearestFixes(ctx context.Context, tx *postgres.Tx, wearerIDs []uuid.UUID, times []time.Time) error {
-	changedWearerIDs, err := alertdb.New(tx).AttachNearestFixes(ctx, alertdb.AttachNearestFixesParams{WearerIds: wearerIDs, Times: times, Now: s.Clock.Now()})
-	if err != nil {
-		return fmt.Errorf("attach fixes to alerts: %w", err)
-	}
-	s.announceTimeline(tx, changedWearerIDs...)
-	return nil
+	return alertdb.New(tx.Pipeline()).AttachNearestFixes(ctx, alertdb.AttachNearestFixesParams{WearerIds: wearerIDs, Times: times, Now: s.Clock.Now()})
 }
 
 func (s *Service) locateWearer(ctx context.Context, tx *postgres.Tx, target wearer.Wearer, summary api.AlertSummary, position *Position) error {
@@ -117,7 +113,7 @@ func (s *Service) locateWearer(ctx context.Context, tx *postgres.Tx, target wear
 		return s.AttachNearestFixes(ctx, tx, []uuid.UUID{target.ID}, []time.Time{summary.PressedAt})
 	}
 	tx.AfterCommit(func() { s.Announcer.Announce(api.ServerFrameTypeFixNew, target.ID) })
-	return alertdb.New(tx).StoreOwnFix(ctx, alertdb.StoreOwnFixParams{
+	return alertdb.New(tx.Pipeline()).StoreOwnFix(ctx, alertdb.StoreOwnFixParams{
 		ID: summary.ID, WearerID: target.ID, PressedAt: summary.PressedAt, Lat: position.Lat, Lng: position.Lng,
 	})
 }

@@ -29,27 +29,29 @@ WITH inserted AS (
 UPDATE alerts SET fix_lat = @lat::float8, fix_lng = @lng::float8, fix_taken_at = pressed_at, fix_attached_at = received_at
 WHERE alerts.id = @id;
 
--- name: AttachNearestFixes :many
-UPDATE alerts
-SET fix_lat = nearest.lat, fix_lng = nearest.lng, fix_accuracy_m = nearest.accuracy_m, fix_source = nearest.source,
-    fix_taken_at = nearest.taken_at, fix_attached_at = @now::timestamptz
-FROM (SELECT unnest(@wearer_ids::uuid[]) AS wearer_id, unnest(@times::timestamptz[]) AS at) AS changed
-CROSS JOIN LATERAL (
+-- name: AttachNearestFixes :exec
+WITH nearest AS (
     SELECT candidate.id AS alert_id, fix.*
-    FROM alerts AS candidate
+    FROM (SELECT unnest(@wearer_ids::uuid[]) AS wearer_id, unnest(@times::timestamptz[]) AS at) AS changed
+    CROSS JOIN LATERAL (
+        SELECT id, pressed_at FROM alerts
+        WHERE alerts.wearer_id = changed.wearer_id
+          AND pressed_at BETWEEN changed.at - interval '5 minutes' AND changed.at + interval '5 minutes'
+        OFFSET 0
+    ) AS candidate
     CROSS JOIN LATERAL (
         SELECT lat, lng, accuracy_m, source, taken_at FROM location_fixes
-        WHERE location_fixes.wearer_id = candidate.wearer_id
+        WHERE location_fixes.wearer_id = changed.wearer_id
           AND taken_at BETWEEN candidate.pressed_at - interval '5 minutes' AND candidate.pressed_at + interval '5 minutes'
         ORDER BY abs(date_part('epoch', taken_at - candidate.pressed_at)), taken_at LIMIT 1
     ) AS fix
-    WHERE candidate.wearer_id = changed.wearer_id
-      AND candidate.pressed_at BETWEEN changed.at - interval '5 minutes' AND changed.at + interval '5 minutes'
-    -- OFFSET keeps this an index probe for each changed wearer, whatever the size of alerts.
-    OFFSET 0
-) AS nearest
-WHERE alerts.id = nearest.alert_id AND (
+)
+UPDATE alerts
+SET fix_lat = nearest.lat, fix_lng = nearest.lng, fix_accuracy_m = nearest.accuracy_m, fix_source = nearest.source,
+    fix_taken_at = nearest.taken_at, fix_attached_at = @now::timestamptz
+FROM nearest
+-- ANY, like OFFSET above, keeps an index lookup even in a plan that was made while alerts was empty.
+WHERE alerts.id = nearest.alert_id AND alerts.id = ANY(ARRAY(SELECT alert_id FROM nearest)) AND (
     alerts.fix_taken_at IS NULL
     OR abs(date_part('epoch', nearest.taken_at - alerts.pressed_at)) < abs(date_part('epoch', alerts.fix_taken_at - alerts.pressed_at))
-)
-RETURNING alerts.wearer_id;
+);

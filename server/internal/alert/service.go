@@ -10,7 +10,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/prometheus/client_golang/prometheus"
-	"golang.org/x/sync/semaphore"
 
 	"kinbell.app/server/internal/alert/alertdb"
 	"kinbell.app/server/internal/apperror"
@@ -30,14 +29,12 @@ const (
 // Service holds the rules of alerts.
 type Service struct {
 	infra.Dependencies
-	// raiseSlots gives SOS records half of AlertDB. In a flood they wait here and not in the queue of
-	// the pool, where they would hold up the pushes of the alerts that are already stored.
-	raiseSlots *semaphore.Weighted
+	raiseGate *raiseGate
 }
 
 // NewService creates a Service and registers its outbox callbacks and its metric.
 func NewService(dependencies infra.Dependencies) *Service {
-	s := &Service{dependencies, semaphore.NewWeighted(int64(max(1, dependencies.AlertDB.Config().MaxConns/2)))}
+	s := &Service{dependencies, newRaiseGate(dependencies.AlertDB)}
 	s.Outbox.OnFinish(string(push.TypeAlertNew), s.finishFirstPush)
 	s.Outbox.OnFinish(string(push.TypeAlertReminder), s.finishReminderPush)
 	s.Outbox.OnFinish(string(mail.TypeAlert), s.finishMail)

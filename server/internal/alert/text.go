@@ -36,10 +36,10 @@ func composeFirstPush(target wearer.Wearer, summary api.AlertSummary) pushText {
 	return pushText{formatTitle(summary), pressed + ". Nobody is handling this yet."}
 }
 
-func composeReminderPush(summary api.AlertSummary, openCount int, now time.Time) pushText {
-	age := formatDuration(now.Sub(summary.PressedAt))
+func composeReminderPush(summary api.AlertSummary, openCount int, sinceFirstPress time.Duration) pushText {
+	age := formatDuration(sinceFirstPress)
 	if openCount > 1 {
-		return pushText{formatTitle(summary), fmt.Sprintf("Nobody has answered %d alerts. The button was pressed %s ago.", openCount, age)}
+		return pushText{formatTitle(summary), fmt.Sprintf("Nobody has answered %d alerts. The button was first pressed %s ago.", openCount, age)}
 	}
 	return pushText{formatTitle(summary), fmt.Sprintf("Nobody has answered yet. The button was pressed %s ago.", age)}
 }

@@ -39,8 +39,8 @@ func (s *Service) recordEvent(ctx context.Context, tx *postgres.Tx, wearerID, al
 	return nil
 }
 
-func (s *Service) announceTimeline(tx *postgres.Tx, wearerIDs ...uuid.UUID) {
-	tx.AfterCommit(func() { s.Announcer.Announce(api.ServerFrameTypeAlertTimeline, wearerIDs...) })
+func (s *Service) announceTimeline(tx *postgres.Tx, wearerID uuid.UUID) {
+	tx.AfterCommit(func() { s.Announcer.Announce(api.ServerFrameTypeAlertTimeline, wearerID) })
 }
 
 // buildTimeline renders names when it is read, so a deleted account leaves none behind.

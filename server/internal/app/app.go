@@ -123,7 +123,7 @@ func openDependencies(ctx context.Context, config Config, adapters Adapters, met
 	if err != nil {
 		return infra.Dependencies{}, err
 	}
-	alertDB, err := postgres.Open(ctx, config.DatabaseURL, config.MaxAlertConnections)
+	alertDB, err := db.OpenHotPathPool(context.WithoutCancel(ctx), config.MaxAlertConnections)
 	if err != nil {
 		db.Close()
 		return infra.Dependencies{}, err

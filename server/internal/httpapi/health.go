@@ -11,8 +11,9 @@ func (h *handlers) CheckLiveness(context.Context, CheckLivenessRequestObject) (C
 	return CheckLiveness204Response{}, nil
 }
 
+// CheckReadiness pings the alert pool: an instance whose shared pool is busy can still take an SOS.
 func (h *handlers) CheckReadiness(ctx context.Context, _ CheckReadinessRequestObject) (CheckReadinessResponseObject, error) {
-	if !h.Hub.IsListening() || h.DB.Ping(ctx) != nil {
+	if !h.Hub.IsListening() || h.AlertDB.Ping(ctx) != nil {
 		return nil, apperror.New(api.ErrorCodeUnavailable, "the database or the event listener is not connected")
 	}
 	return CheckReadiness204Response{}, nil

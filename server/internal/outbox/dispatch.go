@@ -143,13 +143,14 @@ func (o *Outbox) attemptJob(lane *lane, job Job) error {
 	}
 
 	attempt := job.FailureCount + 1
-	isFinal := errors.Is(sendErr, ErrRejected) || attempt == handler.MaxAttempts
+	retryDelay, hasRetry := handler.getRetryDelay(attempt)
+	isFinal := !hasRetry || errors.Is(sendErr, ErrRejected)
 	o.countAttempt(lane, "failed")
 	o.logger.Warn("send failed", "kind", job.Kind, "job_id", job.ID, "attempt", attempt, "is_final", isFinal, "error", sendErr)
 	if isFinal {
 		return o.finishJob(ctx, lane, job, false)
 	}
-	return outboxdb.New(lane.db).ScheduleRetry(ctx, outboxdb.ScheduleRetryParams{ID: job.ID, DueAt: o.clock.Now().Add(getRetryDelay(attempt))})
+	return outboxdb.New(lane.db).ScheduleRetry(ctx, outboxdb.ScheduleRetryParams{ID: job.ID, OrderingKey: job.OrderingKey, DueAt: o.clock.Now().Add(retryDelay)})
 }
 
 func (o *Outbox) finishJob(ctx context.Context, lane *lane, job Job, wasSent bool) error {
@@ -162,11 +163,19 @@ func (o *Outbox) finishJob(ctx context.Context, lane *lane, job Job, wasSent boo
 		if err := finish(ctx, tx, job, wasSent); err != nil {
 			return err
 		}
-		return outboxdb.New(tx).DeleteJob(ctx, job.ID)
+		return outboxdb.New(tx.Pipeline()).DeleteJob(ctx, job.ID)
 	})
 }
 
-// getRetryDelay doubles from one second up to maxRetryDelay.
-func getRetryDelay(failureCount int) time.Duration {
-	return min(time.Second<<min(failureCount-1, 10), maxRetryDelay)
+// getRetryDelay returns false after the last attempt. Without RetryDelays, the delay doubles from
+// one second up to maxRetryDelay.
+func (h Handler) getRetryDelay(failureCount int) (time.Duration, bool) {
+	switch {
+	case h.RetryDelays == nil:
+		return min(time.Second<<min(failureCount-1, 10), maxRetryDelay), true
+	case failureCount <= len(h.RetryDelays):
+		return h.RetryDelays[failureCount-1], true
+	default:
+		return 0, false
+	}
 }

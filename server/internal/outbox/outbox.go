@@ -35,8 +35,8 @@ type Job outboxdb.ClaimDueJobsRow
 // Handler sends the jobs of one kind.
 type Handler struct {
 	Lane Lane
-	// MaxAttempts is 0 to retry until Lifetime has passed.
-	MaxAttempts int
+	// RetryDelays has one entry for each retry. If it is nil, retries go on until Lifetime has passed.
+	RetryDelays []time.Duration
 	Lifetime    time.Duration
 	Send        func(ctx context.Context, job Job) error
 }
@@ -130,7 +130,7 @@ func (o *Outbox) Enqueue(ctx context.Context, tx *postgres.Tx, request Request) 
 	} else {
 		tx.AfterCommit(lane.requestClaim)
 	}
-	if err := outboxdb.New(tx).InsertJobs(ctx, rows); err != nil {
+	if err := outboxdb.New(tx.Pipeline()).InsertJobs(ctx, rows); err != nil {
 		return fmt.Errorf("enqueue %s: %w", request.Kind, err)
 	}
 	return nil

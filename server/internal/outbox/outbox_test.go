@@ -67,6 +67,21 @@ func TestFailedPush_ArrivesOnARetry(t *testing.T) {
 	require.Len(t, server.ListPushes(push.TypeAlertNew), 1)
 }
 
+func TestFailedPush_WithoutReminderOutlastsARelayRestart(t *testing.T) {
+	server := apptest.StartServer(t)
+	circle := server.CreateCircle()
+	failPushes(server, errors.New("relay is down"))
+	circle.PostVitalsRecord(10, false, server.Clock.Now()).RequireSuccess()
+	for range 4 {
+		server.AdvanceClock(5 * time.Second)
+	}
+
+	server.Pushes.Intercept(nil)
+	server.AdvanceClock(15 * time.Second)
+
+	require.Len(t, server.ListPushes(push.TypeBatteryLow), 1)
+}
+
 func TestRejectedPush_IsNotRetried(t *testing.T) {
 	server := apptest.StartServer(t)
 	circle := server.CreateCircle()

@@ -18,7 +18,15 @@ WHERE id = ANY(ARRAY(
 RETURNING id, kind, subject_id, ordering_key, payload, failure_count, created_at;
 
 -- name: ScheduleRetry :exec
-UPDATE outbox SET failure_count = failure_count + 1, due_at = @due_at WHERE id = @id;
+-- Also delays the jobs that wait for this one, so that an outage does not make each claim scan them all.
+WITH delayed AS (
+    UPDATE outbox SET due_at = @due_at WHERE id = ANY(ARRAY(
+        SELECT waiting.id FROM outbox AS waiting
+        WHERE waiting.ordering_key <> '' AND waiting.ordering_key = @ordering_key AND waiting.id <> @id
+        FOR UPDATE SKIP LOCKED
+    ))
+)
+UPDATE outbox SET failure_count = failure_count + 1, due_at = @due_at WHERE outbox.id = @id;
 
 -- name: DeleteJob :exec
 DELETE FROM outbox WHERE id = @id;

@@ -10,8 +10,8 @@ import (
 
 	"kinbell.app/server/internal/api"
 	"kinbell.app/server/internal/planner/plannerdb"
-	"kinbell.app/server/internal/wearer"
 	"kinbell.app/server/internal/postgres"
+	"kinbell.app/server/internal/wearer"
 )
 
 // missedDelay is how long an occurrence stays pending.

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -15,8 +16,12 @@ import (
 	"kinbell.app/server/internal/push/pushdb"
 )
 
-// maxAttempts is the first attempt and two retries.
-const maxAttempts = 3
+// A push is retried twice. The second retry waits out a restart of the relay, except where mail or
+// the next reminder takes over sooner.
+var (
+	defaultRetryDelays = []time.Duration{time.Second, 30 * time.Second}
+	shortRetryDelays   = []time.Duration{time.Second, 2 * time.Second}
+)
 
 // Notification is a push about one wearer, for the members that the Policy of its Type selects.
 type Notification struct {
@@ -51,7 +56,11 @@ type Queue struct {
 func NewQueue(jobs *outbox.Outbox, sender Sender) *Queue {
 	queue := &Queue{outbox: jobs, sender: sender}
 	for pushType, policy := range Policies {
-		jobs.Register(string(pushType), outbox.Handler{Lane: policy.Lane, MaxAttempts: maxAttempts, Lifetime: policy.Lifetime, Send: queue.sendJob})
+		handler := outbox.Handler{Lane: policy.Lane, RetryDelays: defaultRetryDelays, Lifetime: policy.Lifetime, Send: queue.sendJob}
+		if pushType == TypeAlertNew || pushType == TypeAlertReminder {
+			handler.RetryDelays = shortRetryDelays
+		}
+		jobs.Register(string(pushType), handler)
 	}
 	return queue
 }
@@ -111,7 +120,7 @@ func (q *Queue) sendJob(ctx context.Context, job outbox.Job) error {
 	}
 	token := Token{Value: device.Token, Platform: api.Platform(device.Platform)}
 	err = q.sender.Send(ctx, token, payload.Title, payload.Body, payload.Data)
-	if errors.Is(err, ErrTokenUnregistered) && q.removeToken != nil {
+	if errors.Is(err, ErrTokenUnregistered) {
 		return errors.Join(err, q.removeToken(ctx, token.Value))
 	}
 	return err

@@ -56,6 +56,8 @@ type criticalSound struct {
 }
 
 type androidOptions struct {
+	// Priority is repeated here, because gorush passes these options to FCM unchanged.
+	Priority     string              `json:"priority"`
 	TTL          string              `json:"ttl"`
 	Notification androidNotification `json:"notification"`
 }
@@ -76,6 +78,7 @@ func (s *RelaySender) buildNotification(token Token, title, body string, data Da
 	if token.Platform == api.PlatformAndroid {
 		notification.Platform, notification.Data.Tag = relayPlatformAndroid, collapseID
 		notification.Android = &androidOptions{
+			Priority:     notification.Priority,
 			TTL:          fmt.Sprintf("%.0fs", policy.Lifetime.Seconds()),
 			Notification: androidNotification{ChannelID: policy.Channel, Tag: collapseID},
 		}

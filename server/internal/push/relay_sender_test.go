@@ -91,7 +91,7 @@ func TestRelaySender_AndroidAlertHasChannelAndNoTopic(t *testing.T) {
 
 	assertJSON(t, `{
 		"platform": 2, "tokens": ["device-token"], "title": "SOS", "message": "Rose needs help", "priority": "high",
-		"android": {"ttl": "86400s", "notification": {"channel_id": "alerts_v1", "tag": "alert-00000000-0000-0000-0000-00000000000b"}},
+		"android": {"priority": "high", "ttl": "86400s", "notification": {"channel_id": "alerts_v1", "tag": "alert-00000000-0000-0000-0000-00000000000b"}},
 		"data": {
 			"tag": "alert-00000000-0000-0000-0000-00000000000b",
 			"body": {"type": "alert_new", "wearerId": "00000000-0000-0000-0000-00000000000a", "alertId": "00000000-0000-0000-0000-00000000000b"}
@@ -114,7 +114,7 @@ func TestRelaySender_MessageReplacesNoNotification(t *testing.T) {
 	relay := startTestRelay(t)
 
 	assert.NotContains(t, relay.captureNotification(t, api.PlatformIos, "Hello", messageData), "collapse_id")
-	assertJSON(t, `{"ttl": "86400s", "notification": {"channel_id": "messages_v1"}}`,
+	assertJSON(t, `{"priority": "high", "ttl": "86400s", "notification": {"channel_id": "messages_v1"}}`,
 		relay.captureNotification(t, api.PlatformAndroid, "Hello", messageData)["android"])
 }
 

@@ -63,7 +63,7 @@ func Publish(ctx context.Context, tx *postgres.Tx, wearerID uuid.UUID, frameType
 	if err != nil {
 		return fmt.Errorf("encode %s notification: %w", frameType, err)
 	}
-	err = realtimedb.New(tx).NotifyMembers(ctx, realtimedb.NotifyMembersParams{
+	err = realtimedb.New(tx.Pipeline()).NotifyMembers(ctx, realtimedb.NotifyMembersParams{
 		Channel: notifyChannel, Notification: data, WearerID: wearerID, Permission: string(eventPermissions[frameType]),
 	})
 	if err != nil {
@@ -93,7 +93,7 @@ func notify(ctx context.Context, tx *postgres.Tx, payload notification) error {
 	if err != nil {
 		return fmt.Errorf("encode notification: %w", err)
 	}
-	if err := realtimedb.New(tx).Notify(ctx, realtimedb.NotifyParams{Channel: notifyChannel, Notification: string(data)}); err != nil {
+	if err := realtimedb.New(tx.Pipeline()).Notify(ctx, realtimedb.NotifyParams{Channel: notifyChannel, Notification: string(data)}); err != nil {
 		return fmt.Errorf("notify instances: %w", err)
 	}
 	return nil

@@ -40,9 +40,9 @@ func Run(ctx context.Context, logger *slog.Logger, jobs []Job) {
 	<-scheduler.Stop().Done()
 }
 
-// NewRetentionJob creates an hourly job that calls deleteBatch until it deletes fewer than batchSize rows.
+// NewRetentionJob creates a job that each minute calls deleteBatch until it deletes fewer than batchSize rows.
 func NewRetentionJob(name string, deleteBatch func(ctx context.Context, batchSize int) (int64, error)) Job {
-	return Job{Name: name, Interval: time.Hour, Run: func(ctx context.Context) error {
+	return Job{Name: name, Interval: time.Minute, Run: func(ctx context.Context) error {
 		for {
 			rowCount, err := deleteBatch(ctx, deleteBatchSize)
 			if err != nil || rowCount < deleteBatchSize {

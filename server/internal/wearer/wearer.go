@@ -4,6 +4,7 @@ package wearer
 import (
 	"context"
 	"fmt"
+	"regexp"
 	"strings"
 	"sync"
 	"time"
@@ -47,12 +48,16 @@ func NewNotPairedError(imei string) error {
 	return apperror.New(api.ErrorCodeWatchNotPaired, "no wearer is paired with IMEI %s", imei)
 }
 
-// GetFirstName returns the first word of the name of a wearer or member.
+// titleOrInitial matches a name whose first word does not identify the person.
+var titleOrInitial = regexp.MustCompile(`(?i)^(dr|mr|mrs|ms|miss|mx|prof|rev|\pL)\.?\s`)
+
+// GetFirstName returns the first word of name, or all of a name such as "Dr. Patel".
 func GetFirstName(name string) string {
-	for word := range strings.FieldsSeq(name) {
-		return word
+	words := strings.Fields(name)
+	if len(words) == 0 || titleOrInitial.MatchString(name) {
+		return name
 	}
-	return name
+	return words[0]
 }
 
 // LoadLocation returns the time zone of the wearer.
