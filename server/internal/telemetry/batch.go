@@ -11,62 +11,31 @@ import (
 	"kinbell.app/server/internal/postgres"
 	"kinbell.app/server/internal/telemetry/telemetrydb"
 	"kinbell.app/server/internal/vitals"
-	"kinbell.app/server/internal/wearer"
 )
 
-// lockedWearers maps an IMEI to its wearer.
-type lockedWearers map[string]*telemetrydb.LockAvailableWearersRow
-
-// storeRecords stores the records whose wearers it can lock without waiting, and returns those wearers.
-func (w *Writer) storeRecords(ctx context.Context, tx *postgres.Tx, requests []request) (lockedWearers, error) {
-	locked, err := lockAvailableWearers(ctx, tx, requests)
-	if err != nil || len(locked) == 0 {
-		return nil, err
-	}
+// storeRecords stores the records whose wearers it can lock without waiting, and returns the set of their IMEIs.
+func (w *Writer) storeRecords(ctx context.Context, tx *postgres.Tx, requests []request) (map[string]bool, error) {
 	var columns telemetrydb.InsertRecordsParams
-	cycles := map[uuid.UUID]*vitals.DischargeCycle{}
 	for _, queued := range requests {
-		switch target := locked[queued.IMEI]; {
-		case target == nil:
-		case queued.Report != nil:
-			appendReport(&columns, target.ID, queued.Record)
-			cycles[target.ID] = &vitals.DischargeCycle{
-				WearerID: target.ID, LowBatteryReportAt: target.LowBatteryReportAt, WatchReplacedAt: target.WatchReplacedAt,
-			}
-		case target.CanShareLocation:
-			appendFix(&columns, target.ID, queued.Record)
-		default:
-			// The coordinates are dropped, but the record shows that the watch is online.
-			if _, err := wearer.RecordContact(ctx, tx, queued.IMEI, queued.RecordTime); err != nil {
-				return nil, err
-			}
+		if queued.Report != nil {
+			appendReport(&columns, queued.Record)
+		} else {
+			appendFix(&columns, queued.Record)
 		}
 	}
-	inserted, err := telemetrydb.New(tx).InsertRecords(ctx, columns)
+	rows, err := telemetrydb.New(tx).InsertRecords(ctx, columns)
 	if err != nil {
 		return nil, fmt.Errorf("insert records: %w", err)
 	}
-	return locked, w.applyEffects(ctx, tx, inserted, cycles)
+	isStored := make(map[string]bool, len(rows))
+	for _, row := range rows {
+		isStored[row.IMEI] = true
+	}
+	return isStored, w.applyEffects(ctx, tx, rows)
 }
 
-func lockAvailableWearers(ctx context.Context, tx *postgres.Tx, requests []request) (lockedWearers, error) {
-	imeis := make([]string, len(requests))
-	for index, queued := range requests {
-		imeis[index] = queued.IMEI
-	}
-	wearers, err := telemetrydb.New(tx).LockAvailableWearers(ctx, imeis)
-	if err != nil {
-		return nil, fmt.Errorf("lock wearers: %w", err)
-	}
-	locked := make(lockedWearers, len(wearers))
-	for index := range wearers {
-		locked[wearers[index].IMEI] = &wearers[index]
-	}
-	return locked, nil
-}
-
-func appendReport(columns *telemetrydb.InsertRecordsParams, wearerID uuid.UUID, record Record) {
-	columns.ReportWearerIds = append(columns.ReportWearerIds, wearerID)
+func appendReport(columns *telemetrydb.InsertRecordsParams, record Record) {
+	columns.ReportImeis = append(columns.ReportImeis, record.IMEI)
 	columns.ReportTimes = append(columns.ReportTimes, record.RecordTime)
 	columns.ReportSentTimes = append(columns.ReportSentTimes, record.SentTime)
 	columns.BatteryPcts = append(columns.BatteryPcts, record.Report.BatteryPct)
@@ -78,13 +47,13 @@ func appendReport(columns *telemetrydb.InsertRecordsParams, wearerID uuid.UUID, 
 }
 
 // appendFix drops a repeat of a fix in columns, because ON CONFLICT DO UPDATE fails on two rows with one key.
-func appendFix(columns *telemetrydb.InsertRecordsParams, wearerID uuid.UUID, record Record) {
-	for index, otherID := range columns.FixWearerIds {
-		if otherID == wearerID && (columns.FixTimes[index].Equal(record.RecordTime) || columns.FixSentTimes[index].Equal(record.SentTime)) {
+func appendFix(columns *telemetrydb.InsertRecordsParams, record Record) {
+	for index, imei := range columns.FixImeis {
+		if imei == record.IMEI && (columns.FixTimes[index].Equal(record.RecordTime) || columns.FixSentTimes[index].Equal(record.SentTime)) {
 			return
 		}
 	}
-	columns.FixWearerIds = append(columns.FixWearerIds, wearerID)
+	columns.FixImeis = append(columns.FixImeis, record.IMEI)
 	columns.FixTimes = append(columns.FixTimes, record.RecordTime)
 	columns.FixSentTimes = append(columns.FixSentTimes, record.SentTime)
 	columns.Lats = append(columns.Lats, record.Fix.Lat)
@@ -94,18 +63,27 @@ func appendFix(columns *telemetrydb.InsertRecordsParams, wearerID uuid.UUID, rec
 }
 
 // applyEffects queues low-battery pushes, attaches fixes to alerts and announces the new records.
-func (w *Writer) applyEffects(ctx context.Context, tx *postgres.Tx, inserted []telemetrydb.InsertRecordsRow, cycles map[uuid.UUID]*vitals.DischargeCycle) error {
+func (w *Writer) applyEffects(ctx context.Context, tx *postgres.Tx, rows []telemetrydb.InsertRecordsRow) error {
 	var reportWearerIDs, fixWearerIDs []uuid.UUID
 	var fixTimes []time.Time
-	for _, record := range inserted {
-		if record.IsFix {
-			fixWearerIDs, fixTimes = append(fixWearerIDs, record.WearerID), append(fixTimes, record.RecordTime)
-			continue
-		}
-		reportWearerIDs = append(reportWearerIDs, record.WearerID)
-		level := vitals.BatteryLevel{ReportedAt: record.RecordTime, BatteryPct: record.BatteryPct, Charging: record.Charging}
-		if err := w.vitals.UpdateDischargeCycle(ctx, tx, cycles[record.WearerID], level); err != nil {
-			return err
+	cycles := map[uuid.UUID]*vitals.DischargeCycle{}
+	for _, row := range rows {
+		switch {
+		case row.RecordTime == nil:
+			// The wearer has no new record.
+		case *row.IsFix:
+			fixWearerIDs, fixTimes = append(fixWearerIDs, row.WearerID), append(fixTimes, *row.RecordTime)
+		default:
+			reportWearerIDs = append(reportWearerIDs, row.WearerID)
+			if cycles[row.WearerID] == nil {
+				cycles[row.WearerID] = &vitals.DischargeCycle{
+					WearerID: row.WearerID, LowBatteryReportAt: row.LowBatteryReportAt, WatchReplacedAt: row.WatchReplacedAt,
+				}
+			}
+			level := vitals.BatteryLevel{ReportedAt: *row.RecordTime, BatteryPct: *row.BatteryPct, Charging: *row.Charging}
+			if err := w.vitals.UpdateDischargeCycle(ctx, tx, cycles[row.WearerID], level); err != nil {
+				return err
+			}
 		}
 	}
 	tx.AfterCommit(func() {

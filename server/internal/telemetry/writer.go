@@ -19,7 +19,7 @@ import (
 )
 
 const (
-	queueCount    = 3
+	queueCount    = 2
 	queueCapacity = 2000
 	maxBatchSize  = 200
 	batchTimeout  = 12 * time.Second
@@ -106,14 +106,14 @@ func (w *Writer) consumeQueue(ctx context.Context, queue <-chan request) {
 // writeBatch skips wearers that another transaction has locked and writes them afterwards. A batch
 // that waited for one lock while holding the others would delay the SOS of each of its wearers.
 func (w *Writer) writeBatch(ctx context.Context, requests []request) {
-	var locked lockedWearers
+	var isStored map[string]bool
 	err := w.batchDB.Transact(ctx, func(tx *postgres.Tx) (err error) {
-		locked, err = w.storeRecords(ctx, tx, requests)
+		isStored, err = w.storeRecords(ctx, tx, requests)
 		return err
 	})
 	remainingByIMEI := map[string][]request{}
 	for _, queued := range requests {
-		if err == nil && locked[queued.IMEI] != nil {
+		if err == nil && isStored[queued.IMEI] {
 			queued.result <- nil
 		} else {
 			remainingByIMEI[queued.IMEI] = append(remainingByIMEI[queued.IMEI], queued)
@@ -126,19 +126,19 @@ func (w *Writer) writeBatch(ctx context.Context, requests []request) {
 
 // writeWatchRecords waits for the lock of one wearer. After a failure it tries each record separately.
 func (w *Writer) writeWatchRecords(ctx context.Context, imei string, requests []request) {
-	var locked lockedWearers
+	var isStored map[string]bool
 	err := w.batchDB.Transact(ctx, func(tx *postgres.Tx) (err error) {
 		if err := telemetrydb.New(tx).LockWearerOfWatch(ctx, imei); err != nil {
 			return fmt.Errorf("lock wearer: %w", err)
 		}
-		locked, err = w.storeRecords(ctx, tx, requests)
+		isStored, err = w.storeRecords(ctx, tx, requests)
 		return err
 	})
 	for _, queued := range requests {
 		switch {
 		case err != nil && len(requests) > 1:
 			w.writeWatchRecords(ctx, imei, []request{queued})
-		case err == nil && locked[imei] == nil:
+		case err == nil && !isStored[imei]:
 			queued.result <- wearer.NewNotPairedError(imei)
 		default:
 			queued.result <- err
