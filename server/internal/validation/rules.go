@@ -40,7 +40,7 @@ func newRules() (*validator.Validate, error) {
 
 	customRules := map[string]validator.Func{
 		"enum": func(level validator.FieldLevel) bool {
-			value, ok := level.Field().Interface().(interface{ Valid() bool })
+			value, ok := reflect.TypeAssert[interface{ Valid() bool }](level.Field())
 			return ok && value.Valid()
 		},
 		"phone": func(level validator.FieldLevel) bool {
