@@ -68,6 +68,7 @@ CREATE TABLE invites (
     id          uuid PRIMARY KEY,
     wearer_id   uuid NOT NULL REFERENCES wearers ON DELETE CASCADE,
     code        text NOT NULL UNIQUE,
+    -- Empty after the deletion of an account with this email address or phone number.
     target      text NOT NULL,
     channel     text NOT NULL CHECK (channel IN ('email', 'phone')),
     rights      text[] NOT NULL CHECK (rights <@ '{message,location,vitals,alerts,planEdit}'),

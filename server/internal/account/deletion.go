@@ -4,6 +4,8 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
+
 	"kinbell.app/server/internal/access"
 	"kinbell.app/server/internal/account/accountdb"
 	"kinbell.app/server/internal/circle"
@@ -27,22 +29,38 @@ func (s *Service) DeleteAccount(ctx context.Context, caller access.Principal, pa
 		if err != nil {
 			return err
 		}
-		queries := accountdb.New(tx)
-		wearerIDs, err := queries.DeleteInvitesOfUser(ctx, accountdb.DeleteInvitesOfUserParams{UserID: caller.UserID, Targets: []string{user.Email, user.Phone}})
-		if err != nil {
-			return fmt.Errorf("delete invites: %w", err)
+		if err := eraseFromInvites(ctx, tx, caller.UserID, user.Email, user.Phone); err != nil {
+			return err
 		}
-		for _, wearerID := range wearerIDs {
-			if err := circle.PublishUpdate(ctx, tx, wearerID); err != nil {
-				return err
-			}
-		}
-		if err := queries.DeleteJobsToUser(ctx, accountdb.DeleteJobsToUserParams{UserID: caller.UserID, Email: user.Email}); err != nil {
-			return fmt.Errorf("delete queued pushes and mail: %w", err)
-		}
-		if err := queries.DeleteUser(ctx, caller.UserID); err != nil {
+		if err := accountdb.New(tx).DeleteUser(ctx, caller.UserID); err != nil {
 			return fmt.Errorf("delete user: %w", err)
 		}
+		// This scans the outbox, which during a backlog must not keep the wearers locked against an SOS.
+		tx.AfterCommit(func() { s.deleteQueuedJobs(ctx, caller.UserID, user.Email) })
 		return realtime.DisconnectUser(ctx, tx, caller.UserID)
 	})
+}
+
+func eraseFromInvites(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, targets ...string) error {
+	queries := accountdb.New(tx)
+	if err := queries.DeleteAcceptedInvites(ctx, userID); err != nil {
+		return fmt.Errorf("delete accepted invites: %w", err)
+	}
+	wearerIDs, err := queries.EraseInviteTargets(ctx, targets)
+	if err != nil {
+		return fmt.Errorf("erase invite targets: %w", err)
+	}
+	for _, wearerID := range wearerIDs {
+		if err := circle.PublishUpdate(ctx, tx, wearerID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// deleteQueuedJobs only logs a failure, because each job leaves the outbox when it is finished.
+func (s *Service) deleteQueuedJobs(ctx context.Context, userID uuid.UUID, email string) {
+	if err := accountdb.New(s.DB).DeleteJobsToUser(ctx, accountdb.DeleteJobsToUserParams{UserID: userID, Email: email}); err != nil {
+		s.Logger.Warn("delete the queued pushes and mail of a deleted account", "error", err)
+	}
 }

@@ -1,6 +1,15 @@
--- name: DeleteInvitesOfUser :many
-DELETE FROM invites WHERE accepted_by = @user_id::uuid OR target = ANY(@targets::text[]) RETURNING wearer_id;
+-- name: DeleteAcceptedInvites :exec
+DELETE FROM invites WHERE accepted_by = @user_id::uuid;
+
+-- name: EraseInviteTargets :many
+-- The codes stay valid, because a target is not verified and may be another person's. On the phone
+-- channel the app delivers the code, which needs no target.
+UPDATE invites SET target = '', channel = 'phone' WHERE target = ANY(@targets::text[]) RETURNING wearer_id;
 
 -- name: DeleteJobsToUser :exec
--- Reads the recipient of push.Payload and of mail.Payload. The outbox holds only unfinished jobs, so the scan is short.
-DELETE FROM outbox WHERE payload ->> 'userId' = (@user_id::uuid)::text OR payload #>> '{message,to}' = @email::text;
+-- Reads the recipient of push.Payload and of mail.Payload in every row of the outbox.
+DELETE FROM outbox WHERE id = ANY(ARRAY(
+    SELECT queued.id FROM outbox AS queued
+    WHERE queued.payload ->> 'userId' = (@user_id::uuid)::text OR queued.payload #>> '{message,to}' = @email::text
+    FOR UPDATE SKIP LOCKED
+));

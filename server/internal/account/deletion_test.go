@@ -74,6 +74,30 @@ func TestDeleteAccount_LeavesNoPersonalDataInAnyTable(t *testing.T) {
 	}
 }
 
+func TestDeleteAccount_InviteToTheSamePhoneNumberStaysValid(t *testing.T) {
+	server := apptest.StartServer(t)
+	circle, user := server.CreateCircle(), server.CreateUser("Daniel")
+	invite := apptest.Decode[api.Invite](circle.Admin.Post(circle.Path+"/invites", apptest.JSON{"target": user.GetSession().User.Phone}))
+
+	deleteAccount(user, apptest.Password).RequireSuccess()
+
+	server.CreateUser("Carla").Post("/invites/accept", apptest.JSON{"code": invite.Code}).RequireSuccess()
+}
+
+func TestDeleteAccount_InviteToTheEmailIsResentWithoutATarget(t *testing.T) {
+	server := apptest.StartServer(t)
+	circle, user := server.CreateCircle(), server.CreateUser("Daniel")
+	invite := apptest.Decode[api.Invite](circle.Admin.Post(circle.Path+"/invites", apptest.JSON{"target": user.Email}))
+	require.Len(t, server.ListMails(), 1)
+	deleteAccount(user, apptest.Password).RequireSuccess()
+
+	resent := apptest.Decode[api.Invite](circle.Admin.Post("/invites/"+invite.ID.String()+"/resend", nil))
+
+	require.Empty(t, resent.Target)
+	require.Equal(t, api.InviteChannelPhone, resent.Channel)
+	require.Len(t, server.ListMails(), 1)
+}
+
 func TestDeleteAccount_KeepsTheQueuedAlertPushesOfOthers(t *testing.T) {
 	server := apptest.StartServer(t)
 	circle := server.CreateCircle()
