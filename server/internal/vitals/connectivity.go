@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"kinbell.app/server/internal/api"
+	"kinbell.app/server/internal/outbox"
 	"kinbell.app/server/internal/postgres"
 	"kinbell.app/server/internal/push"
 	"kinbell.app/server/internal/vitals/vitalsdb"
@@ -42,6 +43,10 @@ func (s *Service) notifyConnectivityChanges(ctx context.Context, tx *postgres.Tx
 	for _, watch := range watches {
 		if !watch.HasChanged {
 			continue
+		}
+		// An unsent push of the previous state could arrive last and replace this one on the phone.
+		if err := outbox.Cancel(ctx, tx, watch.ID, push.TypeWatchOffline, push.TypeWatchOnline); err != nil {
+			return err
 		}
 		if _, err := s.Pushes.Enqueue(ctx, tx, createConnectivityPush(watch)); err != nil {
 			return err

@@ -1,12 +1,15 @@
 package vitals_test
 
 import (
+	"context"
+	"errors"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"kinbell.app/server/dev/apptest"
+	"kinbell.app/server/dev/fake"
 	"kinbell.app/server/internal/push"
 )
 
@@ -49,6 +52,20 @@ func TestConnectivity_EachOutageHasOneOfflineAndOneOnlinePush(t *testing.T) {
 		require.Len(t, f.ListPushes(push.TypeWatchOffline), outageCount)
 		require.Len(t, f.ListPushes(push.TypeWatchOnline), outageCount)
 	}
+}
+
+func TestConnectivity_UnsentOfflinePushIsCancelledWhenTheWatchIsBack(t *testing.T) {
+	f := startFixture(t)
+	f.Pushes.Intercept(func(context.Context, fake.Push) error { return errors.New("the relay is unreachable") })
+	f.AdvanceClock(61 * time.Minute)
+	f.Pushes.Intercept(nil)
+
+	f.postLevels(0, false, 80)
+	f.AdvanceClock(0)
+	f.AdvanceClock(time.Minute)
+
+	require.Len(t, f.ListPushes(push.TypeWatchOnline), 1)
+	require.Empty(t, f.ListPushes(push.TypeWatchOffline))
 }
 
 func TestConnectivity_OldBufferedRecordDoesNotEndAnOutage(t *testing.T) {
