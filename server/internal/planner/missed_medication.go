@@ -13,7 +13,6 @@ import (
 	"kinbell.app/server/internal/planner/plannerdb"
 	"kinbell.app/server/internal/postgres"
 	"kinbell.app/server/internal/push"
-	"kinbell.app/server/internal/realtime"
 	"kinbell.app/server/internal/wearer"
 )
 
@@ -52,8 +51,8 @@ func (s *Service) runMissedCheck(ctx context.Context, tx *postgres.Tx, wearerID,
 	if err != nil {
 		return err
 	}
-	now, queries := s.Clock.Now(), plannerdb.New(tx)
-	row, err := queries.GetVersionWithDueMissedCheck(ctx, plannerdb.GetVersionWithDueMissedCheckParams{ID: versionID, Now: now})
+	now := s.Clock.Now()
+	row, err := plannerdb.New(tx).GetVersionWithDueMissedCheck(ctx, plannerdb.GetVersionWithDueMissedCheckParams{ID: versionID, Now: now})
 	if postgres.IsNoRows(err) {
 		// Another instance ran the check while this one waited for the lock.
 		return nil
@@ -74,8 +73,22 @@ func (s *Service) runMissedCheck(ctx context.Context, tx *postgres.Tx, wearerID,
 			return err
 		}
 	}
-	if err := queries.SetMissedCheck(ctx, plannerdb.SetMissedCheckParams{ID: versionID, MissedCheckDate: date, MissedCheckAt: missedAt}); err != nil {
-		return fmt.Errorf("set next check: %w", err)
+	return setMissedCheck(ctx, tx, versionID, date, missedAt)
+}
+
+// skipMissedCheck moves the check past a completed occurrence, which leaves the job only the
+// unconfirmed ones among the many that share a due time.
+func skipMissedCheck(ctx context.Context, tx *postgres.Tx, completed occurrence) error {
+	if completed.MissedCheckDate == nil || !completed.MissedCheckDate.Equal(completed.date) {
+		return nil
+	}
+	date, checkAt := completed.getMissedCheck(completed.date.Add(day))
+	return setMissedCheck(ctx, tx, completed.ID, date, checkAt)
+}
+
+func setMissedCheck(ctx context.Context, tx *postgres.Tx, versionID uuid.UUID, date, checkAt *time.Time) error {
+	if err := plannerdb.New(tx).SetMissedCheck(ctx, plannerdb.SetMissedCheckParams{ID: versionID, MissedCheckDate: date, MissedCheckAt: checkAt}); err != nil {
+		return fmt.Errorf("set next missed check: %w", err)
 	}
 	return nil
 }
@@ -101,5 +114,7 @@ func (s *Service) notifyUnlessDone(ctx context.Context, tx *postgres.Tx, locked 
 	if err != nil {
 		return err
 	}
-	return realtime.PublishChange(ctx, tx, locked.ID, api.ServerFrameTypeTaskUpdate)
+	// Many wearers share a due time, and a NOTIFY in each of their commits would delay alerts.
+	tx.AfterCommit(func() { s.Announcer.Announce(api.ServerFrameTypeTaskUpdate, locked.ID) })
+	return nil
 }

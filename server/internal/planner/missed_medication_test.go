@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"kinbell.app/server/dev/apptest"
+	"kinbell.app/server/internal/api"
 	"kinbell.app/server/internal/push"
 )
 
@@ -56,6 +57,33 @@ func TestMissedMedication_DoneOrOtherCategorySendsNothing(t *testing.T) {
 	f.AdvanceClock(2 * time.Hour)
 
 	assert.Empty(t, f.listMissedPushBodies())
+}
+
+func TestMissedMedication_CompletionMovesCheckToNextOccurrence(t *testing.T) {
+	f := createFixture(t)
+
+	f.postTaskDone(f.createTask(nil), today).RequireSuccess()
+
+	assert.Equal(t, 1, f.CountRows("task_versions WHERE missed_check_at = '2027-01-11T11:00:00-06:00'"))
+}
+
+func TestMissedMedication_CompletionOfAnotherDateKeepsTodaysPush(t *testing.T) {
+	f := createFixture(t)
+	f.postTaskDone(f.createTask(nil), tomorrow).RequireSuccess()
+
+	f.AdvanceClock(2 * time.Hour)
+
+	assert.Len(t, f.listMissedPushBodies(), 1)
+}
+
+func TestMissedMedication_UpdatesOpenApps(t *testing.T) {
+	f := createFixture(t)
+	f.createTask(nil)
+	socket := f.circle.Admin.OpenSocket()
+
+	f.AdvanceClock(2 * time.Hour)
+
+	assert.JSONEq(t, `{"wearerId": "`+f.circle.ID.String()+`"}`, string(socket.WaitForFrame(api.ServerFrameTypeTaskUpdate).Payload))
 }
 
 func TestMissedMedication_DueBeforeCreationSendsNothingUntilNextDay(t *testing.T) {

@@ -92,6 +92,9 @@ func (s *Service) CompleteOccurrence(ctx context.Context, completion Completion)
 		if err != nil {
 			return fmt.Errorf("store completion of task %s: %w", target.TaskID, err)
 		}
+		if err := skipMissedCheck(ctx, tx, target); err != nil {
+			return err
+		}
 		return realtime.PublishChange(ctx, tx, locked.ID, api.ServerFrameTypeTaskUpdate)
 	})
 	if errors.Is(err, errRepeatedRecord) {
