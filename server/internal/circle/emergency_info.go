@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"regexp"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -71,7 +72,8 @@ func parseEmergencyNumber(text string, target wearer.Wearer) (string, error) {
 	if text == "" || digits == target.GetDefaultEmergencyNumber() {
 		return "", nil
 	}
-	if shortNumberPattern.MatchString(digits) {
+	// A few digits after a plus are an incomplete international number.
+	if shortNumberPattern.MatchString(digits) && !strings.HasPrefix(text, "+") {
 		return digits, nil
 	}
 	if phone, ok := validation.ParsePhone(text, validation.GetPhoneRegion(target.Phone)); ok {

@@ -54,7 +54,7 @@ func TestEmergencyInfo_NumberIsNormalized(t *testing.T) {
 func TestEmergencyInfo_UndialableNumberIsRefused(t *testing.T) {
 	circle := apptest.StartServer(t).CreateCircle()
 
-	for _, typed := range []string{"call Anna", "9", "555-0177", "---"} {
+	for _, typed := range []string{"call Anna", "9", "555-0177", "+44 20 79", "---"} {
 		putEmergencyInfo(circle, apptest.JSON{"emergencyNumber": typed}).RequireInvalidField("emergencyNumber")
 	}
 }
