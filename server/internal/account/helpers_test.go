@@ -3,11 +3,7 @@ package account_test
 import (
 	"net/http"
 	"net/url"
-	"regexp"
-	"testing"
 	"time"
-
-	"github.com/stretchr/testify/require"
 
 	"kinbell.app/server/dev/apptest"
 	"kinbell.app/server/internal/api"
@@ -20,8 +16,6 @@ const (
 	ownerAddress    = "192.0.2.1"
 	strangerAddress = "198.51.100.1"
 )
-
-var resetLinkPattern = regexp.MustCompile(`https://kinbell\.example(/reset-password\?token=\w+)`)
 
 func postFrom(server *apptest.Server, clientAddress, path string, body apptest.JSON) apptest.Response {
 	return server.Request(http.MethodPost, path, body, http.Header{"X-Forwarded-For": {clientAddress}})
@@ -54,19 +48,6 @@ func createSecondSession(server *apptest.Server, user *apptest.User) api.Session
 func requireSessionEnded(server *apptest.Server, session api.Session) {
 	getProfile(server, session.AccessToken).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 	postRefresh(server, session.RefreshToken).RequireError(http.StatusUnauthorized, api.ErrorCodeInvalidRefreshToken)
-}
-
-// requestResetLink returns the path and query of the link in the reset mail.
-func requestResetLink(t *testing.T, server *apptest.Server, email string) string {
-	t.Helper()
-	postFrom(server, ownerAddress, "/auth/reset", apptest.JSON{"email": email}).RequireSuccess()
-	mails := server.ListMails()
-	require.NotEmpty(t, mails)
-	lastMail := mails[len(mails)-1]
-	require.Equal(t, email, lastMail.To)
-	match := resetLinkPattern.FindStringSubmatch(lastMail.Text)
-	require.NotNil(t, match, lastMail.Text)
-	return match[1]
 }
 
 func postResetForm(server *apptest.Server, link, password, confirmation string) apptest.Response {

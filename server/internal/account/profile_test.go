@@ -67,7 +67,7 @@ func TestChangePassword_KeepsOnlyTheCallersSessionAndDevice(t *testing.T) {
 func TestChangePassword_RevokesResetLinks(t *testing.T) {
 	server := apptest.StartServer(t)
 	user := server.CreateUser("Anna")
-	link := requestResetLink(t, server, user.Email)
+	link := server.RequestResetLink(user.Email)
 
 	postPasswordChange(user, apptest.Password).RequireSuccess()
 

@@ -24,7 +24,7 @@ func TestResetPassword_ReplacesThePasswordAndSignsOutEveryDevice(t *testing.T) {
 	sessions := []api.Session{user.GetSession(), createSecondSession(server, user)}
 	socket := user.OpenSocket()
 
-	response := postResetForm(server, requestResetLink(t, server, user.Email), newPassword, newPassword)
+	response := postResetForm(server, server.RequestResetLink(user.Email), newPassword, newPassword)
 
 	requirePage(t, response, http.StatusOK, "Your password is changed")
 	for _, session := range sessions {
@@ -38,7 +38,7 @@ func TestResetPassword_ReplacesThePasswordAndSignsOutEveryDevice(t *testing.T) {
 
 func TestResetPassword_LinkWorksOnceUnderConcurrentUse(t *testing.T) {
 	server := apptest.StartServer(t)
-	link := requestResetLink(t, server, server.SignUp("Anna").Email)
+	link := server.RequestResetLink(server.SignUp("Anna").Email)
 
 	statuses := apptest.RunConcurrently(3, func(int) int { return postResetForm(server, link, newPassword, newPassword).Status })
 
@@ -47,7 +47,7 @@ func TestResetPassword_LinkWorksOnceUnderConcurrentUse(t *testing.T) {
 
 func TestResetPassword_LinkExpiresAfterAnHour(t *testing.T) {
 	server := apptest.StartServer(t)
-	link := requestResetLink(t, server, server.SignUp("Anna").Email)
+	link := server.RequestResetLink(server.SignUp("Anna").Email)
 	server.Clock.Advance(time.Hour - time.Second)
 	server.Request(http.MethodGet, link, nil, nil).RequireSuccess()
 
@@ -61,7 +61,7 @@ func TestResetPassword_LinkExpiresAfterAnHour(t *testing.T) {
 func TestResetPassword_EarlierLinkWorksAndRevokesTheLaterOne(t *testing.T) {
 	server := apptest.StartServer(t)
 	email := server.SignUp("Anna").Email
-	earlierLink, laterLink := requestResetLink(t, server, email), requestResetLink(t, server, email)
+	earlierLink, laterLink := server.RequestResetLink(email), server.RequestResetLink(email)
 
 	postResetForm(server, earlierLink, newPassword, newPassword).RequireSuccess()
 
@@ -70,7 +70,7 @@ func TestResetPassword_EarlierLinkWorksAndRevokesTheLaterOne(t *testing.T) {
 
 func TestResetPage_OpeningAndInvalidInputDoNotConsumeTheLink(t *testing.T) {
 	server := apptest.StartServer(t)
-	link := requestResetLink(t, server, server.SignUp("Anna").Email)
+	link := server.RequestResetLink(server.SignUp("Anna").Email)
 	longPassword := strings.Repeat("é", 37)
 
 	requirePage(t, server.Request(http.MethodGet, link, nil, nil), http.StatusOK, "Choose a new password")
@@ -83,7 +83,7 @@ func TestResetPage_OpeningAndInvalidInputDoNotConsumeTheLink(t *testing.T) {
 
 func TestResetPage_KeepsTheTokenFromOtherOriginsCachesAndLogs(t *testing.T) {
 	server := apptest.StartServer(t)
-	link := requestResetLink(t, server, server.SignUp("Anna").Email)
+	link := server.RequestResetLink(server.SignUp("Anna").Email)
 	_, token, _ := strings.Cut(link, "=")
 
 	response := server.Request(http.MethodGet, link, nil, nil)
@@ -100,7 +100,7 @@ func TestResetPage_EscapesTheEmail(t *testing.T) {
 	email := `"<b>anna"@example.com`
 	postSignUp(server, apptest.JSON{"email": email}).RequireSuccess()
 
-	response := server.Request(http.MethodGet, requestResetLink(t, server, email), nil, nil)
+	response := server.Request(http.MethodGet, server.RequestResetLink(email), nil, nil)
 
 	requirePage(t, response, http.StatusOK, `value="&#34;&lt;b&gt;anna&#34;@example.com"`)
 }

@@ -128,6 +128,24 @@ func TestRoutes_AdmitOnlyTheirAudience(t *testing.T) {
 	}
 }
 
+// The reset page is HTML and outside the contract, so it has no row.
+func TestResetPage_AdmitsByLinkAndNotByAccessToken(t *testing.T) {
+	server := apptest.StartServer(t)
+	form := []byte("password=a+new+password&confirmation=a+new+password")
+	for _, kind := range callerKinds {
+		t.Run(string(kind), func(t *testing.T) {
+			s := createScenario(t, server, audiencePublic, kind, nil)
+			header := http.Header{"Authorization": {"Bearer " + s.getAccessToken()}, "Content-Type": {"application/x-www-form-urlencoded"}}
+			link := server.RequestResetLink(s.caller.Email)
+
+			for _, method := range []string{http.MethodGet, http.MethodPost} {
+				require.Equal(t, http.StatusGone, server.Request(method, "/reset-password", form, header).Status, method)
+				require.Equal(t, http.StatusOK, server.Request(method, link, form, header).Status, method)
+			}
+		})
+	}
+}
+
 func (s *scenario) callRoute(route string) apptest.Response {
 	s.t.Helper()
 	method, path := s.resolveRoute(route)
