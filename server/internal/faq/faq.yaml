@@ -3,8 +3,8 @@
     - id: sos-pressed
       question: What happens when the SOS button is pressed?
       answer: >-
-        Everyone in the circle with the alerts right gets a notification straight away, and the app turns red. Kinbell
-        also asks the watch where it is.
+        Everyone in the circle who gets alerts is notified straight away, and the app turns red. Kinbell also asks the
+        watch where it is.
 
 
         The first person to tap “I’m handling this” takes the alert. The others see their name, and the watch is told
@@ -22,8 +22,8 @@
       question: What if nobody answers an alert?
       answer: >-
         Kinbell keeps notifying the circle. An emergency repeats every minute for 15 minutes and then every 5 minutes,
-        for up to 24 hours. A request for help repeats every 5 minutes. After 3 minutes, everyone with the alerts right
-        also gets an email.
+        for up to 24 hours. A request for help repeats every 5 minutes. After 3 minutes, everyone who gets alerts is
+        also emailed.
 
 
         If someone takes an alert but doesn’t resolve it, they get a reminder after 30 minutes, and everyone does after
@@ -72,26 +72,29 @@
     - id: pair-watch
       question: How do I pair a watch?
       answer: >-
-        Turn the watch on, open your circles and tap “Pair a watch”. Enter its 15-digit IMEI and the 6-digit code on its
-        screen. A code lasts 10 minutes. Add the wearer’s details, and you become the admin of their circle.
+        Turn the watch on and tap “Pair a watch” under Your circles. If you’re already in a circle, tap the wearer’s
+        name on Home to get there. Enter the watch’s 15-digit IMEI and the 6-digit code on its screen. A code lasts 10
+        minutes. Add the wearer’s details, and you become the admin of their circle.
     - id: watch-offline
-      question: What does “Offline” mean?
+      question: What does it mean when the watch is “Offline”?
       answer: >-
         The watch hasn’t been heard from for an hour. It may be switched off, out of battery or out of signal. A press
         of the button can’t reach the circle until the watch reconnects, so check on the wearer another way.
 
 
-        Members with the vitals right get one notification when it goes offline, and another when it’s back.
+        Members who can see watch vitals get one notification when it goes offline and another when it’s back, unless
+        they turned that off in Profile.
     - id: low-battery
       question: Will I know when the battery is low?
       answer: >-
-        Members with the vitals right get one notification when the battery falls to 15% and the watch isn’t charging.
-        There’s no second one until it has been charged and runs low again.
+        Members who can see watch vitals get one notification when the battery falls to 15% and the watch isn’t
+        charging, unless they turned that off in Profile. There’s no second one until it has been charged and runs low
+        again.
     - id: replace-watch
       question: What if the watch is lost or replaced?
       answer: >-
-        An admin can disconnect or replace it in the wearer’s details. The circle keeps its members and history. Anyone
-        who pairs the old watch later sees none of it.
+        An admin can disconnect or replace it: open Circle members, then the wearer’s watch and details. The circle
+        keeps its members and history. Anyone who pairs the old watch later sees none of it.
 
 - title: Circle and privacy
   entries:
@@ -112,8 +115,8 @@
     - id: emergency-info
       question: Who can see the door code and medical details?
       answer: >-
-        Members with the alerts right can read the emergency info, and only admins can edit it. Members who aren’t
-        admins see the door code only while an alert is unresolved. None of it is ever put in a notification or email.
+        Members who get alerts can read the emergency info, and only admins can edit it. Members who aren’t admins see
+        the door code only while an alert is unresolved. None of it is ever put in a notification or email.
     - id: retention
       question: How long is information kept?
       answer: >-
@@ -129,12 +132,17 @@
         it. A clock means it’s waiting on your phone and will go once you’re online.
 
 
-        The circle shares one conversation, so everyone with the message right can read what you write.
+        “Failed to send” means it’s still only on your phone: tap “Retry”. “Not delivered” means it didn’t reach the
+        watch: tap “Send again”.
+
+
+        The circle shares one conversation, so every member who can message the wearer can read what you write.
     - id: location-accuracy
       question: How exact is the location?
       answer: >-
         The watch uses GPS or nearby Wi-Fi, and is probably somewhere inside the circle around the pin. A location more
-        than 30 minutes old is marked stale. “Locate now” asks the watch for a new one, at most once a minute.
+        than 30 minutes old is marked stale. “Locate now” asks the watch for a new one, at most once a minute. If the
+        watch doesn’t answer within 90 seconds, the app says so.
     - id: missed-task
       question: Why does a task show as missed?
       answer: >-
