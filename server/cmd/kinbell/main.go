@@ -8,7 +8,6 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
-	_ "time/tzdata" // The wearers' time zones must not depend on the host.
 
 	"kinbell.app/server/internal/account"
 	"kinbell.app/server/internal/clock"

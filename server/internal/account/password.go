@@ -73,7 +73,7 @@ func (s *Service) replacePassword(ctx context.Context, tx *postgres.Tx, userID u
 	if err := outbox.Cancel(ctx, tx, userID, mail.TypePasswordReset); err != nil {
 		return err
 	}
-	if err := s.devices.RemoveOfUser(ctx, tx, userID, keptSessionID); err != nil {
+	if err := s.devices.RemoveUserDevices(ctx, tx, userID, keptSessionID); err != nil {
 		return err
 	}
 	if err := queries.DeleteOtherSessions(ctx, accountdb.DeleteOtherSessionsParams{UserID: userID, KeptSessionID: keptSessionID}); err != nil {

@@ -65,7 +65,7 @@ func (s *Service) SignOut(ctx context.Context, refreshToken string) error {
 		return errInvalidRefreshToken
 	}
 	return s.DB.Transact(ctx, func(tx *postgres.Tx) error {
-		if err := s.devices.RemoveOfSessions(ctx, tx, claims.UserID, claims.SessionID); err != nil {
+		if err := s.devices.RemoveSessionDevice(ctx, tx, claims.UserID, claims.SessionID); err != nil {
 			return err
 		}
 		rowCount, err := accountdb.New(tx).DeleteSession(ctx, claims.SessionID)

@@ -22,9 +22,8 @@ const maxDurationSec = 6 * 60 * 60
 // errNotAAC is returned for an MP4 file with video or with another codec.
 var errNotAAC = errors.New("the MP4 file does not hold exactly one AAC track")
 
-// Clip is a complete file in a format that iOS and Android play.
+// Clip describes a complete file in a format that iOS and Android play.
 type Clip struct {
-	Data      []byte
 	Extension string
 	// DurationSec is rounded to the nearest second, and is at least 1.
 	DurationSec int
@@ -64,7 +63,7 @@ func Inspect(data []byte) (Clip, error) {
 	if err != nil {
 		return Clip{}, apperror.NewInvalidField("audio", "is a truncated or damaged %s file: %.200s", detectedFormat.contentType, err.Error())
 	}
-	return Clip{Data: data, Extension: detectedFormat.extension, DurationSec: max(1, int(math.Round(seconds)))}, nil
+	return Clip{Extension: detectedFormat.extension, DurationSec: max(1, int(math.Round(seconds)))}, nil
 }
 
 // GetContentType returns the media type of a file whose name ends in the Extension of a Clip.

@@ -14,9 +14,9 @@ UPDATE memberships SET role = @role, rights = @rights WHERE wearer_id = @wearer_
 DELETE FROM memberships WHERE wearer_id = @wearer_id AND user_id = @user_id;
 
 -- name: LockWearersOfUser :exec
--- Batched ingest locks wearers in the same order.
+-- The fixed order prevents a deadlock between two users who share several circles.
 SELECT FROM wearers WHERE id IN (SELECT wearer_id FROM memberships WHERE user_id = @user_id)
-ORDER BY watch_imei NULLS LAST, id FOR NO KEY UPDATE;
+ORDER BY id FOR NO KEY UPDATE;
 
 -- name: LockUser :exec
 SELECT FROM users WHERE id = @id FOR UPDATE;

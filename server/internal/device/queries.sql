@@ -44,8 +44,8 @@ DELETE FROM devices WHERE id IN (
 -- name: DeleteDeviceByToken :exec
 DELETE FROM devices WHERE push_token = @push_token::text;
 
--- name: DeleteDevicesOfSessions :exec
-DELETE FROM devices WHERE user_id = @user_id AND session_id = ANY(@session_ids::uuid[]);
+-- name: DeleteDeviceOfSession :exec
+DELETE FROM devices WHERE session_id = @session_id::uuid;
 
 -- name: DeleteDevicesOfUser :exec
 DELETE FROM devices WHERE user_id = @user_id AND session_id IS DISTINCT FROM @kept_session_id::uuid;

@@ -52,15 +52,15 @@ func (s *Service) Register(ctx context.Context, principal access.Principal, requ
 	})
 }
 
-// RemoveOfSessions deletes the devices of sessions that are about to end.
-func (s *Service) RemoveOfSessions(ctx context.Context, tx *postgres.Tx, userID uuid.UUID, sessionIDs ...uuid.UUID) error {
+// RemoveSessionDevice deletes the device of a session that is about to end.
+func (s *Service) RemoveSessionDevice(ctx context.Context, tx *postgres.Tx, userID, sessionID uuid.UUID) error {
 	return s.changeDevices(ctx, tx, []uuid.UUID{userID}, func() error {
-		return devicedb.New(tx).DeleteDevicesOfSessions(ctx, devicedb.DeleteDevicesOfSessionsParams{UserID: userID, SessionIds: sessionIDs})
+		return devicedb.New(tx).DeleteDeviceOfSession(ctx, sessionID)
 	})
 }
 
-// RemoveOfUser deletes all devices of a user, except that of keptSessionID unless it is zero.
-func (s *Service) RemoveOfUser(ctx context.Context, tx *postgres.Tx, userID, keptSessionID uuid.UUID) error {
+// RemoveUserDevices deletes all devices of a user, except that of keptSessionID unless it is zero.
+func (s *Service) RemoveUserDevices(ctx context.Context, tx *postgres.Tx, userID, keptSessionID uuid.UUID) error {
 	return s.changeDevices(ctx, tx, []uuid.UUID{userID}, func() error {
 		return devicedb.New(tx).DeleteDevicesOfUser(ctx, devicedb.DeleteDevicesOfUserParams{UserID: userID, KeptSessionID: keptSessionID})
 	})
