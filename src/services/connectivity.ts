@@ -12,10 +12,10 @@ const PROBE_INTERVAL_MS = 3_000;
  * adds the phone's network state, and probes the server while offline.
  */
 export function startConnectivityMonitor(api: ApiClient): () => void {
-  let hasNetwork = true;
-
+  // NetInfo is not consulted: iOS sends it no events in the background, so it
+  // can still report no network after the network is back.
   const probeServer = () => {
-    if (hasNetwork && !onlineManager.isOnline() && focusManager.isFocused()) {
+    if (!onlineManager.isOnline() && focusManager.isFocused()) {
       // The HTTP client records the outcome.
       api.get('/readyz').catch(() => undefined);
     }
@@ -27,11 +27,10 @@ export function startConnectivityMonitor(api: ApiClient): () => void {
     reachabilityTest: async response => response.ok,
   });
   const unsubscribeFromNetwork = NetInfo.addEventListener(state => {
-    hasNetwork = state.isConnected !== false;
-    if (hasNetwork) {
-      probeServer();
-    } else {
+    if (state.isConnected === false) {
       onlineManager.setOnline(false);
+    } else {
+      probeServer();
     }
   });
   const appStateSubscription = AppState.addEventListener('change', state => {

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { setImmediate } from 'node:timers/promises';
 import { FakeServer } from '../../../dev/testing/FakeServer';
 import { getServerNow } from '../serverClock';
 import { createApiClient, type ApiClient } from './apiClient';
@@ -33,27 +34,70 @@ it('follows the clock of the server', async () => {
   expect(getServerNow().toISOString()).toMatch(/^2031-05-04T03:02/);
 });
 
-it('goes offline without a response, and online with the next one', async () => {
-  server.isReachable = false;
-  await expect(api.get('/healthz')).rejects.toMatchObject({
-    code: 'network_error',
+describe('the online state', () => {
+  /** Sends a request that is expected to fail, and lets its probe finish. */
+  async function sendFailingRequest(): Promise<void> {
+    await expect(api.get('/faq')).rejects.toBeInstanceOf(ApiError);
+    await setImmediate();
+  }
+
+  it('goes offline when the server does not answer', async () => {
+    server.isReachable = false;
+
+    await sendFailingRequest();
+
+    expect(onlineManager.isOnline()).toBe(false);
   });
-  expect(onlineManager.isOnline()).toBe(false);
 
-  server.isReachable = true;
-  await api.get('/healthz');
-  expect(onlineManager.isOnline()).toBe(true);
-});
+  it('goes offline when the server answers only with 503', async () => {
+    server.refuse('get', '/faq', 503, 'unavailable');
+    server.refuse('get', '/readyz', 503, 'unavailable');
 
-it('stays offline when a request sent before a 503 succeeds', async () => {
-  server.refuse('get', '/readyz', 503, 'unavailable');
-  server.respond('get', '/healthz', () =>
-    api.get('/readyz').catch(() => undefined),
-  );
+    await sendFailingRequest();
 
-  await api.get('/healthz');
+    expect(onlineManager.isOnline()).toBe(false);
+  });
 
-  expect(onlineManager.isOnline()).toBe(false);
+  it('stays online when one request loses its reply', async () => {
+    server.respond('get', '/faq', () => Promise.reject(new Error('reset')));
+    server.respond('get', '/readyz');
+
+    await sendFailingRequest();
+
+    expect(onlineManager.isOnline()).toBe(true);
+  });
+
+  it('stays online when a request succeeds during a failing probe', async () => {
+    server.refuse('get', '/faq', 503, 'unavailable');
+    server.respond('get', '/readyz', async () => {
+      await api.get('/healthz');
+      throw new Error('timeout');
+    });
+
+    await sendFailingRequest();
+
+    expect(onlineManager.isOnline()).toBe(true);
+  });
+
+  it('goes online with the next response', async () => {
+    onlineManager.setOnline(false);
+
+    await api.get('/healthz');
+
+    expect(onlineManager.isOnline()).toBe(true);
+  });
+
+  it('stays offline when a request sent before the outage succeeds', async () => {
+    server.respond(
+      'get',
+      '/healthz',
+      () => void onlineManager.setOnline(false),
+    );
+
+    await api.get('/healthz');
+
+    expect(onlineManager.isOnline()).toBe(false);
+  });
 });
 
 it.each([

@@ -1,9 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import axios, { isCancel } from 'axios';
+import axios, { isCancel, type AxiosResponse } from 'axios';
 import { syncServerClock } from '../serverClock';
 import { ApiError, createApiError } from './ApiError';
+import { OutageDetector } from './OutageDetector';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const PROBE_TIMEOUT_MS = 5_000;
 const UNAVAILABLE_STATUSES = [502, 503, 504];
 
 export interface HttpRequest {
@@ -17,6 +19,10 @@ export interface HttpRequest {
 
 export type SendRequest = (request: HttpRequest) => Promise<unknown>;
 
+function isServerAvailable({ status }: AxiosResponse): boolean {
+  return !UNAVAILABLE_STATUSES.includes(status);
+}
+
 /** Sends one request, and records the server's clock and reachability. */
 export function createHttpClient(baseURL: string): SendRequest {
   const client = axios.create({
@@ -24,6 +30,11 @@ export function createHttpClient(baseURL: string): SendRequest {
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });
+  const outageDetector = new OutageDetector(() =>
+    client
+      .get('/readyz', { timeout: PROBE_TIMEOUT_MS })
+      .then(isServerAvailable, () => false),
+  );
 
   return async ({ method, url, query, body, signal, accessToken }) => {
     const wasOffline = !onlineManager.isOnline();
@@ -40,7 +51,7 @@ export function createHttpClient(baseURL: string): SendRequest {
         if (isCancel(error)) {
           throw error;
         }
-        onlineManager.setOnline(false);
+        void outageDetector.recordFailure();
         throw new ApiError({
           code: 'network_error',
           message: `${method} ${url} got no response: ${error.message}`,
@@ -48,12 +59,10 @@ export function createHttpClient(baseURL: string): SendRequest {
       });
 
     syncServerClock(String(response.headers['x-server-time']));
-    if (UNAVAILABLE_STATUSES.includes(response.status)) {
-      onlineManager.setOnline(false);
-    } else if (wasOffline) {
-      // Going online refetches everything. If a request sent before the failure
-      // could do that, one failing route would cause a tight refetch loop.
-      onlineManager.setOnline(true);
+    if (isServerAvailable(response)) {
+      outageDetector.recordSuccess(wasOffline);
+    } else {
+      void outageDetector.recordFailure();
     }
     if (response.status >= 400) {
       throw createApiError(response.status, response.data);
