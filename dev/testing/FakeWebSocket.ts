@@ -9,6 +9,7 @@ export class FakeWebSocket {
 
   readonly sentFrames: ClientFrame[] = [];
   isClosed = false;
+  onopen: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
   onclose: (() => void) | null = null;
 

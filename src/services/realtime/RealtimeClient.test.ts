@@ -61,6 +61,18 @@ it('reconnects within half a second of a close', async () => {
   expect(FakeWebSocket.instances).toHaveLength(2);
 });
 
+it('closes a socket that opens after it was abandoned', async () => {
+  client.start();
+  await jest.advanceTimersByTimeAsync(0);
+  const socket = FakeWebSocket.getOpenSocket();
+  client.stop();
+
+  socket.isClosed = false;
+  socket.onopen?.();
+
+  expect(socket.isClosed).toBe(true);
+});
+
 it('replaces a socket that misses two heartbeats', async () => {
   const socket = await connect();
 

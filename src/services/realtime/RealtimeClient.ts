@@ -155,10 +155,13 @@ export class RealtimeClient {
   private disconnect(event: ConnectionEvent): void {
     this.attemptId++;
     clearTimeout(this.timer);
-    if (this.socket) {
-      this.socket.onmessage = null;
-      this.socket.onclose = null;
-      this.socket.close();
+    const { socket } = this;
+    if (socket) {
+      socket.onmessage = null;
+      socket.onclose = null;
+      // Android ignores `close` during the handshake, and then opens the socket.
+      socket.onopen = () => socket.close();
+      socket.close();
       this.socket = undefined;
     }
     this.isConnected = false;
