@@ -172,6 +172,16 @@ describe('launch', () => {
     });
   });
 
+  it('keeps the session for the next launch when the disk cannot be read', async () => {
+    await signIn();
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('EIO'));
+    await launchApp();
+
+    const session = await launchApp();
+
+    await expect(session.api.get('/me')).resolves.toEqual(buildUser());
+  });
+
   it('wipes tokens that outlived a reinstall', async () => {
     await signIn();
     await AsyncStorage.clear();
@@ -190,6 +200,16 @@ describe('sign-out', () => {
 
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(secureStorage.values.has(TOKENS_KEY)).toBe(false);
+  });
+
+  it('works when the keychain cannot be read', async () => {
+    await signIn();
+    const session = await launchApp();
+    secureStorage.getItem.mockRejectedValue(new Error('cannot decrypt'));
+
+    await session.signOut();
+
+    expect(session.getState().user).toBeNull();
   });
 
   it('is sent once after a restart when it was made offline', async () => {

@@ -49,17 +49,12 @@ export class SessionManager {
 
   /** Restores the last session from disk without waiting for the network. */
   async restoreSession(): Promise<void> {
-    const storedUser = await AsyncStorage.getItem(USER_KEY).catch(() => null);
-    if (storedUser) {
+    // A failed read shows Sign in, and leaves the session to the next launch.
+    const user = await this.loadUser().catch(() => null);
+    if (user) {
       this.tokenManager = this.createTokenManager();
-    } else {
-      // The iOS keychain can outlive a reinstall; AsyncStorage cannot.
-      await this.secureStorage.removeItem(TOKENS_KEY).catch(() => undefined);
     }
-    this.setState({
-      isRestoring: false,
-      user: storedUser ? JSON.parse(storedUser) : null,
-    });
+    this.setState({ isRestoring: false, user });
   }
 
   signIn = async (body: Schemas['SignInRequest']): Promise<void> =>
@@ -71,7 +66,8 @@ export class SessionManager {
   /** Signs out at once, and tells the server now or after the next reconnect. */
   signOut = async (): Promise<void> => {
     const { user } = this.state;
-    const tokens = await this.tokenManager?.loadTokens();
+    // Signing in again is the only repair for a keychain that cannot be read.
+    const tokens = await this.tokenManager?.loadTokens().catch(() => undefined);
     if (tokens) {
       await this.signOutQueue.enqueue(tokens.refreshToken);
     }
@@ -110,6 +106,16 @@ export class SessionManager {
     }
     return this.tokenManager.getAccessToken();
   };
+
+  private async loadUser(): Promise<Schemas['User'] | null> {
+    const storedUser = await AsyncStorage.getItem(USER_KEY);
+    if (storedUser) {
+      return JSON.parse(storedUser);
+    }
+    // The iOS keychain can outlive a reinstall; AsyncStorage cannot.
+    await this.secureStorage.removeItem(TOKENS_KEY);
+    return null;
+  }
 
   private async sendAuthorizedRequest(request: HttpRequest): Promise<unknown> {
     // Captured once, so a retry never uses the tokens of a later account.
