@@ -23,6 +23,7 @@ import { createFakePlatformServices } from './fakePlatformServices';
 import { FakeServer } from './FakeServer';
 import { FakeWebSocket } from './FakeWebSocket';
 import { buildCircle, buildSession, buildUser } from './fixtures';
+import { getRenderError, RenderErrorRecorder } from './RenderErrorRecorder';
 
 const RENDER_TIMEOUT_MS = 20_000;
 
@@ -37,11 +38,16 @@ export interface RenderOptions {
   keepsStorage?: boolean;
 }
 
-/** Also applies the state updates that the mount itself starts. */
+/** Also applies the state updates that the mount itself starts, and throws its render error. */
 async function waitForMount(testId: string): Promise<void> {
   await act(async () => undefined);
-  await screen.findByTestId(testId, {}, { timeout: RENDER_TIMEOUT_MS });
+  await waitFor(() => getRenderError() ?? screen.getByTestId(testId), {
+    timeout: RENDER_TIMEOUT_MS,
+  });
   await act(async () => undefined);
+  if (getRenderError()) {
+    throw getRenderError();
+  }
 }
 
 /** Renders `element` inside the app's providers, over a fake server and phone. */
@@ -77,7 +83,9 @@ export async function renderWithProviders(
 
   render(
     <AppProviders platformServices={platform}>
-      <View testID="app-root">{element}</View>
+      <RenderErrorRecorder>
+        <View testID="app-root">{element}</View>
+      </RenderErrorRecorder>
     </AppProviders>,
   );
   await waitForMount('app-root');
