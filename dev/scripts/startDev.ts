@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 const READY_POLL_INTERVAL_MS = 300;
+const LOOPBACK_ADDRESS = '127.0.0.1';
 
 const { values: options } = parseArgs({
   options: { lan: { type: 'boolean' } },
@@ -58,7 +59,7 @@ async function waitUntilReachable(url: string): Promise<void> {
   }
 }
 
-const host = options.lan ? getLanAddress() : '127.0.0.1';
+const host = options.lan ? getLanAddress() : LOOPBACK_ADDRESS;
 const apiUrl = `http://${host}:${apiPort}`;
 const previewUrl = `http://localhost:${expoPort}/preview.html`;
 
@@ -80,7 +81,9 @@ const { result } = concurrently(
 );
 
 void Promise.all(
-  [`${apiUrl}/healthz`, previewUrl].map(waitUntilReachable),
+  [`http://${LOOPBACK_ADDRESS}:${apiPort}/healthz`, previewUrl].map(
+    waitUntilReachable,
+  ),
 ).then(() =>
   console.log(`
 Kinbell is running. Press Ctrl-C to stop it.
