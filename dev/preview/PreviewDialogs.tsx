@@ -20,10 +20,7 @@ function openDialog(options: ConfirmOptions): Promise<boolean> {
 }
 
 export const previewDialogs: DialogService = {
-  confirm: options =>
-    openDialog({ ...options, cancelLabel: options.cancelLabel ?? 'Cancel' }),
-  showMessage: (title, message) =>
-    void openDialog({ title, message, confirmLabel: 'OK' }),
+  confirm: openDialog,
   shareText: async message => {
     if (
       await openDialog({
@@ -86,13 +83,11 @@ export function PreviewDialogHost() {
               size="compact"
               onPress={() => closeDialog(true)}
             />
-            {dialog.cancelLabel !== undefined && (
-              <Button
-                label={dialog.cancelLabel}
-                variant="text"
-                onPress={() => closeDialog(false)}
-              />
-            )}
+            <Button
+              label={dialog.cancelLabel ?? 'Cancel'}
+              variant="text"
+              onPress={() => closeDialog(false)}
+            />
           </View>
         </View>
       </View>

@@ -55,6 +55,8 @@ export const previewNotifications: NotificationService = {
   },
   getPushToken: async () => ({ platform: 'ios', value: getPreviewPushToken() }),
   addPushTokenListener: () => () => undefined,
+  // Reporting pushes would hide a broken socket from the end-to-end tests.
+  addReceiveListener: () => () => undefined,
   addTapListener: tappedPushStore.subscribe,
   openSettings,
   openDoNotDisturbSettings: openSettings,

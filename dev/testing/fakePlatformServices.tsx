@@ -41,6 +41,7 @@ export function createFakePlatformServices() {
     canBypassMute: true,
   };
   const pushToken: DevicePushToken = { platform: 'ios', value: 'push-token' };
+  const receiveStore = createStore<NotificationData>({});
   const tapStore = createStore<NotificationData>({});
   const tokenStore = createStore(pushToken);
   const linkStore = createStore('');
@@ -55,6 +56,7 @@ export function createFakePlatformServices() {
       requestPermission: jest.fn(async () => permission),
       getPushToken: jest.fn(async () => tokenStore.getValue()),
       addPushTokenListener: tokenStore.subscribe,
+      addReceiveListener: receiveStore.subscribe,
       addTapListener: tapStore.subscribe,
       openSettings: jest.fn(async () => undefined),
       openDoNotDisturbSettings: jest.fn(async () => undefined),
@@ -63,7 +65,6 @@ export function createFakePlatformServices() {
       confirm: jest.fn(
         async (_options: ConfirmOptions): Promise<boolean> => true,
       ),
-      showMessage: jest.fn(),
       shareText: jest.fn(async (_text: string) => undefined),
     },
     links: { addLinkListener: linkStore.subscribe },
@@ -72,6 +73,7 @@ export function createFakePlatformServices() {
 
   return {
     ...services,
+    receiveNotification: receiveStore.setValue,
     tapNotification: tapStore.setValue,
     rotatePushToken: tokenStore.setValue,
     openLink: linkStore.setValue,

@@ -1,6 +1,9 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { usePlatform } from '../contexts/PlatformContext';
 import type { Schemas } from '../services/api/types';
+import { invalidateCircleAreas } from '../services/cache/invalidateCircleAreas';
 import { CIRCLES_KEY, getCircleKey } from '../services/cache/queryKeys';
 import { mergeActiveAlert } from '../utils/alerts';
 import { useRealtimeEvent } from './useRealtime';
@@ -9,16 +12,13 @@ export function invalidateAlertQueries(
   queryClient: QueryClient,
   wearerId: string,
 ): void {
-  const queryKeys = [
-    CIRCLES_KEY,
-    getCircleKey(wearerId, 'alerts'),
-    getCircleKey(wearerId, 'summary'),
+  void queryClient.invalidateQueries({ queryKey: CIRCLES_KEY });
+  invalidateCircleAreas(queryClient, wearerId, [
+    'alerts',
+    'summary',
     // The door code is served only during an unresolved alert.
-    getCircleKey(wearerId, 'emergencyInfo'),
-  ];
-  queryKeys.forEach(
-    queryKey => void queryClient.invalidateQueries({ queryKey }),
-  );
+    'emergencyInfo',
+  ]);
 }
 
 /** Shows a new or changed alert at once, then refetches everything that depends on it. */
@@ -41,6 +41,7 @@ export function applyAlertChange(
 
 export function useAlertEvents(): void {
   const queryClient = useQueryClient();
+  const { notifications } = usePlatform();
   const invalidateDetails = ({ wearerId }: { wearerId: string }) =>
     void queryClient.invalidateQueries({
       queryKey: getCircleKey(wearerId, 'alerts', 'detail'),
@@ -53,4 +54,15 @@ export function useAlertEvents(): void {
   useRealtimeEvent('alert:timeline', invalidateDetails);
   // An unresolved alert shows the newest position.
   useRealtimeEvent('fix:new', invalidateDetails);
+
+  // A socket that died silently is replaced only after two missed heartbeats.
+  useEffect(
+    () =>
+      notifications.addReceiveListener(({ wearerId, alertId }) => {
+        if (alertId && typeof wearerId === 'string') {
+          invalidateAlertQueries(queryClient, wearerId);
+        }
+      }),
+    [notifications, queryClient],
+  );
 }

@@ -6,14 +6,15 @@ import { useApi } from '../contexts/ServicesContext';
 import type { NotificationPermission } from '../platform/PlatformServices';
 import { useNotificationPermissionQuery } from './useNotificationPermission';
 
-const MAX_RETRY_COUNT = 2;
+const RETRY_DELAY_MS = 10_000;
 
 /** Mutations in this scope run in order, so an older report cannot overwrite a newer one. */
 export const DEVICE_SCOPE = { id: 'device' };
 
 /**
  * Reports the push token and the permission after each read of the permission
- * (launch, foreground, reconnect, prompt) and after each token rotation.
+ * (launch, foreground, reconnect, prompt) and after each token rotation. A failed
+ * report is repeated until one succeeds.
  */
 export function useDeviceRegistration(): void {
   const api = useApi();
@@ -21,7 +22,7 @@ export function useDeviceRegistration(): void {
   const { data: permission, dataUpdatedAt } = useNotificationPermissionQuery();
   const [rotatedToken, setRotatedToken] = useState<string>();
 
-  const { mutate: registerDevice } = useMutation({
+  const { mutate: registerDevice, error } = useMutation({
     mutationFn: async ({
       isGranted,
       canBypassMute,
@@ -37,7 +38,6 @@ export function useDeviceRegistration(): void {
         },
       });
     },
-    retry: MAX_RETRY_COUNT,
     scope: DEVICE_SCOPE,
   });
 
@@ -53,4 +53,14 @@ export function useDeviceRegistration(): void {
       registerDevice(permission);
     }
   }, [registerDevice, permission, dataUpdatedAt, rotatedToken]);
+
+  useEffect(() => {
+    if (error && permission) {
+      const timer = setTimeout(
+        () => registerDevice(permission),
+        RETRY_DELAY_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [registerDevice, permission, error]);
 }

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { getCircleKey } from '../services/cache/queryKeys';
+import { invalidateCircleAreas } from '../services/cache/invalidateCircleAreas';
 import {
   cacheMessage,
   cacheStatusChange,
@@ -8,17 +8,13 @@ import { useRealtimeEvent } from './useRealtime';
 
 export function useMessageEvents(): void {
   const queryClient = useQueryClient();
-  const refreshSummary = (wearerId: string) =>
-    void queryClient.invalidateQueries({
-      queryKey: getCircleKey(wearerId, 'summary'),
-    });
 
   useRealtimeEvent('message:new', message => {
     cacheMessage(queryClient, message);
-    refreshSummary(message.wearerId);
+    invalidateCircleAreas(queryClient, message.wearerId, ['summary']);
   });
   useRealtimeEvent('message:status', change => {
     cacheStatusChange(queryClient, change);
-    refreshSummary(change.wearerId);
+    invalidateCircleAreas(queryClient, change.wearerId, ['summary']);
   });
 }

@@ -2,10 +2,35 @@ import {
   focusManager,
   onlineManager,
   useQueryClient,
+  type QueryClient,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { CIRCLES_KEY } from '../services/cache/queryKeys';
+import {
+  CIRCLE_DATA_KEY,
+  CIRCLES_KEY,
+  isInCircleArea,
+} from '../services/cache/queryKeys';
 import { useRealtime } from './useRealtime';
+
+/** A change between a response and the socket's subscription has no event. */
+function refetchEventData(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: CIRCLES_KEY });
+  void queryClient.invalidateQueries({ queryKey: CIRCLE_DATA_KEY });
+}
+
+/**
+ * A socket reports no reason for a failure. These requests find an unreachable
+ * server or an ended session, and keep alerts current on a network that blocks
+ * WebSockets.
+ */
+function pollAlerts(queryClient: QueryClient): void {
+  const options = { cancelRefetch: false };
+  void queryClient.invalidateQueries({ queryKey: CIRCLES_KEY }, options);
+  void queryClient.invalidateQueries(
+    { predicate: ({ queryKey }) => isInCircleArea(queryKey, 'alerts') },
+    options,
+  );
+}
 
 /** Keeps the socket open while the app is online and in the foreground. */
 export function useRealtimeConnection(): void {
@@ -23,16 +48,9 @@ export function useRealtimeConnection(): void {
       focusManager.subscribe(updateConnection),
       realtime.subscribeToConnection(event => {
         if (event === 'connected') {
-          // Events sent while the socket was closed are lost.
-          void queryClient.invalidateQueries();
+          refetchEventData(queryClient);
         } else if (event === 'failed') {
-          // A socket reports no reason for a failure. This request finds an
-          // unreachable server or an ended session, and keeps open alerts
-          // current on a network that blocks WebSockets.
-          void queryClient.invalidateQueries(
-            { queryKey: CIRCLES_KEY },
-            { cancelRefetch: false },
-          );
+          pollAlerts(queryClient);
         }
       }),
     ];

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../contexts/ServicesContext';
+import { isInCircleArea } from '../services/cache/queryKeys';
 import { DEVICE_SCOPE } from './useDeviceRegistration';
 
 /** Pushes a test alert to the user's own phones through the alert channel. */
@@ -13,7 +14,7 @@ export function useTestAlert() {
     // Each circle's summary holds the setup checklist.
     onSuccess: () =>
       queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => queryKey[2] === 'summary',
+        predicate: ({ queryKey }) => isInCircleArea(queryKey, 'summary'),
       }),
   });
 }

@@ -8,7 +8,8 @@ import { navigationRef } from './navigationRef';
 /** Closes the screens of a circle that the user left, lost or deleted. */
 export function useLostCircleExit(): void {
   const { data: circles } = useCircles();
-  const selectedId = useCircleSelection().selectedCircle?.id;
+  const { selectedCircle, selectCircle } = useCircleSelection();
+  const selectedId = selectedCircle?.id;
   const showToast = useToast();
   const previous = useRef({ circles, selectedId });
 
@@ -23,6 +24,10 @@ export function useLostCircleExit(): void {
     }
 
     showToast(`You’re no longer in ${getFirstName(lostCircle.name)}’s circle.`);
+    if (wasSelected && selectedId) {
+      // Otherwise the selection would follow the order of the list.
+      selectCircle(selectedId);
+    }
     const routes = navigationRef.getRootState()?.routes ?? [];
     const remainingRoutes = routes.filter(({ name, params }) =>
       params && 'wearerId' in params
@@ -38,5 +43,5 @@ export function useLostCircleExit(): void {
         })),
       });
     }
-  }, [circles, selectedId, showToast]);
+  }, [circles, selectedId, selectCircle, showToast]);
 }

@@ -46,9 +46,12 @@ export type NotificationData = Record<string, unknown>;
 export interface NotificationService {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  /** Rejects when no token is available; a later one goes to the token listeners. */
   getPushToken(): Promise<DevicePushToken>;
   /** Returns the function that removes the listener. */
   addPushTokenListener(listener: (token: DevicePushToken) => void): () => void;
+  /** Reports each push that arrives while the app is in the foreground. */
+  addReceiveListener(listener: (data: NotificationData) => void): () => void;
   /** Reports each tap once, including the tap that launched the app. */
   addTapListener(listener: (data: NotificationData) => void): () => void;
   openSettings(): Promise<void>;
@@ -68,7 +71,6 @@ export interface ConfirmOptions {
 export interface DialogService {
   /** Resolves to true only when the user chose the confirm button. */
   confirm(options: ConfirmOptions): Promise<boolean>;
-  showMessage(title: string, message?: string): void;
   /** Opens the share sheet. */
   shareText(text: string): Promise<void>;
 }

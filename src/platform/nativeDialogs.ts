@@ -22,7 +22,6 @@ export const nativeDialogs: DialogService = {
         { cancelable: true, onDismiss: () => resolve(false) },
       );
     }),
-  showMessage: (title, message) => Alert.alert(title, message),
   shareText: async message => {
     await Share.share({ message });
   },

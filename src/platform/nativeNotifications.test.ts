@@ -7,6 +7,7 @@ jest.mock('expo-notifications', () => ({
   AndroidAudioUsage: { ALARM: 4 },
   AndroidAudioContentType: { SONIFICATION: 4 },
   AndroidNotificationVisibility: { PUBLIC: 1 },
+  addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({
     remove: jest.fn(),
   })),
@@ -69,6 +70,27 @@ it('returns the device token with its platform', async () => {
     platform: Platform.OS,
     value: 'device-token',
   });
+});
+
+it('stops waiting for a token after 5 seconds', async () => {
+  jest.useFakeTimers();
+  expo.getDevicePushTokenAsync.mockReturnValue(new Promise(() => undefined));
+
+  const token = createNativeNotifications().getPushToken();
+  jest.advanceTimersByTime(5_000);
+  jest.useRealTimers();
+
+  await expect(token).rejects.toThrow('no push token in 5000 ms');
+});
+
+it('reports the data of a push that arrives in the foreground', () => {
+  const listener = jest.fn();
+  createNativeNotifications().addReceiveListener(listener);
+
+  const [emitNotification] = expo.addNotificationReceivedListener.mock.calls[0];
+  emitNotification(buildResponse(1).notification);
+
+  expect(listener.mock.calls).toEqual([[{ alertId: 'alert-1' }]]);
 });
 
 it('asks for no critical alerts in a build without the entitlement', async () => {
@@ -150,6 +172,20 @@ if (Platform.OS === 'android') {
       messages_v1: { importance: 6 },
       updates_v1: { importance: 5 },
     });
+  });
+
+  it.each([
+    ['a low importance', { importance: 4, sound: 'default' }],
+    ['no sound', { importance: 7, sound: null }],
+  ])('reports a channel with %s as possibly silent', async (_name, channel) => {
+    expo.getNotificationChannelAsync.mockResolvedValue({
+      ...channel,
+      bypassDnd: true,
+    });
+
+    await expect(
+      createNativeNotifications().getPermission(),
+    ).resolves.toMatchObject({ isGranted: true, canBypassMute: false });
   });
 
   it('treats a blocked alert channel as notifications off', async () => {

@@ -12,6 +12,17 @@ import type {
   NotificationService,
 } from './PlatformServices';
 
+const PUSH_TOKEN_TIMEOUT_MS = 5_000;
+
+/** A user can make the channel silent, which Do Not Disturb access does not undo. */
+function canSoundInDoNotDisturb(channel: Notifications.NotificationChannel) {
+  return (
+    channel.bypassDnd &&
+    channel.sound !== null &&
+    channel.importance >= Notifications.AndroidImportance.DEFAULT
+  );
+}
+
 async function getPermission(): Promise<NotificationPermission> {
   const { granted, canAskAgain, ios } =
     await Notifications.getPermissionsAsync();
@@ -34,7 +45,8 @@ async function getPermission(): Promise<NotificationPermission> {
   return {
     isGranted,
     canAskAgain: canAskAgain && !isChannelBlocked,
-    canBypassMute: isGranted && channel?.bypassDnd === true,
+    canBypassMute:
+      isGranted && channel !== null && canSoundInDoNotDisturb(channel),
   };
 }
 
@@ -45,6 +57,19 @@ function toDevicePushToken(
     platform: token.type === 'ios' ? 'ios' : 'android',
     value: token.data,
   };
+}
+
+/** iOS answers only once it reaches APNs, which a network can block for good. */
+function getPushToken(): Promise<DevicePushToken> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`no push token in ${PUSH_TOKEN_TIMEOUT_MS} ms`)),
+      PUSH_TOKEN_TIMEOUT_MS,
+    );
+    Notifications.getDevicePushTokenAsync()
+      .finally(() => clearTimeout(timer))
+      .then(token => resolve(toDevicePushToken(token)), reject);
+  });
 }
 
 export function createNativeNotifications(): NotificationService {
@@ -72,12 +97,18 @@ export function createNativeNotifications(): NotificationService {
       return getPermission();
     },
 
-    getPushToken: async () =>
-      toDevicePushToken(await Notifications.getDevicePushTokenAsync()),
+    getPushToken,
 
     addPushTokenListener: listener => {
       const subscription = Notifications.addPushTokenListener(token =>
         listener(toDevicePushToken(token)),
+      );
+      return () => subscription.remove();
+    },
+
+    addReceiveListener: listener => {
+      const subscription = Notifications.addNotificationReceivedListener(
+        ({ request }) => listener(request.content.data ?? {}),
       );
       return () => subscription.remove();
     },

@@ -1,9 +1,15 @@
-import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  onlineManager,
+  QueryCache,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { getErrorCode, getErrorStatus } from '../api/ApiError';
-import { CIRCLES_KEY } from './queryKeys';
+import { EventSafeQueryClient } from './EventSafeQueryClient';
+import { CIRCLES_KEY, isCircleKey } from './queryKeys';
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
+const ERROR_REFETCH_INTERVAL_MS = 15_000;
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -12,16 +18,17 @@ declare module '@tanstack/react-query' {
   }
 }
 
-function shouldRetry(failureCount: number, error: Error): boolean {
-  const isRefused = (getErrorStatus(error) ?? 500) < 500;
-  // An offline query is refetched on reconnect.
+/** A refusal would only be repeated, and an offline query is refetched on reconnect. */
+function isRetryable(error: Error | null): boolean {
   return (
-    !isRefused && onlineManager.isOnline() && failureCount < MAX_RETRY_COUNT
+    error !== null &&
+    (getErrorStatus(error) ?? 500) >= 500 &&
+    onlineManager.isOnline()
   );
 }
 
 export function createQueryClient(): QueryClient {
-  const queryClient: QueryClient = new QueryClient({
+  const queryClient: QueryClient = new EventSafeQueryClient({
     queryCache: new QueryCache({
       onError: (error, query) => {
         const code = getErrorCode(error);
@@ -29,7 +36,7 @@ export function createQueryClient(): QueryClient {
           return;
         }
         query.setState({ data: undefined, dataUpdatedAt: 0 });
-        if (query.queryKey[0] === 'circle') {
+        if (isCircleKey(query.queryKey)) {
           void queryClient.invalidateQueries({ queryKey: CIRCLES_KEY });
         }
       },
@@ -40,7 +47,10 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         staleTime: STALE_TIME_MS,
         gcTime: Infinity,
-        retry: shouldRetry,
+        retry: (failureCount, error) =>
+          failureCount < MAX_RETRY_COUNT && isRetryable(error),
+        refetchInterval: ({ state }) =>
+          isRetryable(state.error) && ERROR_REFETCH_INTERVAL_MS,
         // `subscribeToResync` also covers queries that are not mounted.
         refetchOnWindowFocus: false,
       },

@@ -1,4 +1,9 @@
+import type { QueryKey } from '@tanstack/react-query';
+
 export const CIRCLES_KEY = ['circles'] as const;
+
+/** Prefix of every key from `getCircleKey`. */
+export const CIRCLE_DATA_KEY = ['circle'] as const;
 
 export type CircleArea =
   | 'summary'
@@ -18,6 +23,15 @@ export type CircleArea =
 export function getCircleKey(
   wearerId: string,
   ...parts: [] | [CircleArea, ...unknown[]]
-): readonly unknown[] {
-  return ['circle', wearerId, ...parts];
+): QueryKey {
+  return [...CIRCLE_DATA_KEY, wearerId, ...parts];
+}
+
+export function isCircleKey([prefix]: QueryKey): boolean {
+  return prefix === CIRCLE_DATA_KEY[0];
+}
+
+/** Matches `area` in any circle. */
+export function isInCircleArea(queryKey: QueryKey, area: CircleArea): boolean {
+  return isCircleKey(queryKey) && queryKey[2] === area;
 }

@@ -68,9 +68,7 @@ function updateThread(
   );
   // A response in flight can predate the change, and `setQueryData` clears an invalidation.
   if (state && (state.isInvalidated || state.fetchStatus !== 'idle')) {
-    void queryClient
-      .cancelQueries({ queryKey })
-      .then(() => queryClient.invalidateQueries({ queryKey }));
+    void queryClient.invalidateQueries({ queryKey });
   }
 }
 
