@@ -3,10 +3,7 @@ const createProject = platform => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.ts?(x)'],
-  setupFilesAfterEnv: [
-    '<rootDir>/dev/testing/setupJest.ts',
-    '<rootDir>/dev/testing/setupQueries.ts',
-  ],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
   clearMocks: true,
 });
 
