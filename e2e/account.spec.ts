@@ -2,6 +2,7 @@ import {
   openProfileRow,
   submitNewPassword,
   submitSignIn,
+  submitSignUp,
   waitForResetLink,
 } from './support/accountSteps';
 import { getPushes } from './support/devServer';
@@ -20,6 +21,7 @@ import {
   createTestUser,
   publicApi,
   TEST_PASSWORD,
+  updateMember,
 } from './support/testData';
 
 const EMPTY_CIRCLES_TEXT = 'Pair a watch or accept an invitation';
@@ -30,12 +32,7 @@ test('acceptance check 1: Decline signs out, and Accept leads to the empty circl
 }) => {
   const credentials = { email: createRandomEmail(), password: TEST_PASSWORD };
   const page = await openApp();
-  await getButton(page, 'Create an account').click();
-  await getField(page, 'Name').fill('Anna Whitfield');
-  await getField(page, 'Email').fill(credentials.email);
-  await getField(page, 'Phone number').fill('(312) 555-0142');
-  await getField(page, 'Password').fill(credentials.password);
-  await getButton(page, 'Create account').click();
+  await submitSignUp(page, credentials);
 
   await getButton(page, 'Decline').click();
   await expect(getButton(page, 'Sign in')).toBeVisible();
@@ -63,6 +60,14 @@ test('acceptance check 12: an invalid phone number is not saved, and each keyboa
   for (const label of ['Name', 'Phone number']) {
     await expect(getField(page, label)).toHaveAttribute('enterkeyhint', 'done');
   }
+});
+
+test('a phone number of another country is saved in E.164 form', async ({
+  openApp,
+}) => {
+  const user = await createTestUser();
+  const page = await openApp({ user });
+  await openProfileRow(page, /^Edit profile/);
 
   await getField(page, 'Phone number').fill('+44 20 7946 0958');
   await getButton(page, 'Save').click();
@@ -140,10 +145,7 @@ test('the only admin can delete their account after handing over the circle', as
   await openProfileRow(page, 'Delete account');
   await getButton(page, 'Choose a new admin for Rose').click();
   await expect(getVisibleText(page, member.name)).toBeVisible();
-  await admin.api.patch('/circles/{id}/members/{userId}', {
-    path: { id: circle.id, userId: member.id },
-    body: { role: 'admin' },
-  });
+  await updateMember(circle, member, { role: 'admin' });
   await getButton(page, 'Back').click();
 
   await getField(page, 'Password').fill(admin.password);

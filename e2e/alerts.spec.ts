@@ -11,6 +11,7 @@ import {
   getButton,
   getField,
   getVisibleText,
+  openTab,
   test,
 } from './support/fixtures';
 import { addTestMember, createTestCircle } from './support/testData';
@@ -19,7 +20,7 @@ const ACKNOWLEDGE_LABEL = 'I’m handling this';
 
 const getAlertCard = (page: Page) => page.getByTestId('active-alert-card');
 
-test('acceptance 8: both members hear an SOS, and the second sees who is handling it', async ({
+test('acceptance check 8: both members are notified of an SOS, and the second sees who is handling it', async ({
   openApp,
 }) => {
   const circle = await createTestCircle();
@@ -89,7 +90,7 @@ test('an alert in another circle is visible from any screen', async ({
 }) => {
   const firstCircle = await createTestCircle();
   const page = await openApp({ user: firstCircle.admin });
-  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await openTab(page, 'Alerts');
   await expect(getVisibleText(page, 'No alerts yet')).toBeVisible();
   const secondCircle = await createTestCircle({
     admin: firstCircle.admin,
@@ -114,7 +115,7 @@ test('repeated presses are handled and resolved together', async ({
   const page = await openApp({ user: circle.admin });
 
   await getButton(page, 'Open alert').click();
-  await getButton(page, 'Handle all 2').click();
+  await getButton(page, 'Handle both').click();
   await expect(getButton(page, 'I need backup')).toBeVisible();
   await getButton(page, 'Mark resolved').click();
   await page
@@ -125,4 +126,19 @@ test('repeated presses are handled and resolved together', async ({
   await getButton(page, 'Back').click();
 
   await expect(getVisibleText(page, 'No open alerts')).toBeVisible();
+});
+
+test('a tapped push is not hidden by an open sheet', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  const page = await openApp({ user: circle.admin, showsPushes: true });
+  await openTab(page, 'Planner');
+  await getButton(page, 'Choose a date').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await postSosRecord(circle.imei);
+  // A phone draws its notifications above the sheet; the preview draws them under it.
+  await getButton(page, /^Notification: /).dispatchEvent('click');
+
+  await expect(getButton(page, ACKNOWLEDGE_LABEL)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

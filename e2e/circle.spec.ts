@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { submitSignIn } from './support/accountSteps';
 import {
   fillWearer,
   openCircleMembers,
@@ -18,6 +19,7 @@ import {
   getButton,
   getField,
   getVisibleText,
+  openTab,
   pressDialogButton,
   test,
 } from './support/fixtures';
@@ -32,7 +34,7 @@ const EMPTY_LIST_TEXT = 'Pair a watch or accept an invitation';
 const readStorage = (page: Page) =>
   page.evaluate(() => JSON.stringify(localStorage));
 
-test('acceptance 2: pairing refuses an expired code, then makes the user an admin', async ({
+test('acceptance check 2: pairing refuses an expired code, then makes the user an admin', async ({
   openApp,
 }) => {
   const expiredWatch = await createUnpairedWatch();
@@ -52,14 +54,14 @@ test('acceptance 2: pairing refuses an expired code, then makes the user an admi
   await expect(getButton(page, /Anna Whitfield \(you\).*Admin/)).toBeVisible();
 });
 
-test('acceptance 9: turning off the location right hides it from the member at once', async ({
+test('acceptance check 9: turning off the location right hides it from the member at once', async ({
   openApp,
 }) => {
   const circle = await createTestCircle();
   const member = await addTestMember(circle);
   await postLocationRecord(circle.imei);
   const memberPage = await openApp({ user: member });
-  await memberPage.getByRole('tab', { name: 'Location' }).click();
+  await openTab(memberPage, 'Location');
   await expect(getVisibleText(memberPage, /41\.87811/)).toBeVisible();
   await expect.poll(() => readStorage(memberPage)).toContain('41.87811');
 
@@ -187,9 +189,7 @@ test('a tapped alert opens after a refused session is signed in again', async ({
   await refuseOnce('/auth/refresh', 'invalid_refresh_token');
 
   await getButton(page, /^Notification: /).click();
-  await getField(page, 'Email').fill(circle.admin.email);
-  await getField(page, 'Password').fill(circle.admin.password);
-  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, circle.admin);
 
   await expect(getButton(page, /^I.m handling this$/)).toBeVisible();
 });

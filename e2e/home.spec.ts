@@ -1,5 +1,12 @@
 import { postLocationRecord, postVitalsRecord } from './support/devServer';
-import { expect, getButton, getVisibleText, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  test,
+} from './support/fixtures';
+import { sendMessage } from './support/messageSteps';
 import { createTestCircle } from './support/testData';
 
 test('the tiles follow the watch without a reload', async ({ openApp }) => {
@@ -22,11 +29,10 @@ test('a message queued offline shows on its tile', async ({ openApp }) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
   await getButton(page, /^Latest message/).click();
-  await expect(page.getByRole('textbox')).toBeEditable();
+  await expect(getField(page, 'Message')).toBeEditable();
   await page.context().setOffline(true);
 
-  await page.getByRole('textbox').fill('See you tonight');
-  await getButton(page, /^Send/).click();
+  await sendMessage(page, 'See you tonight');
   await getButton(page, 'Back').click();
 
   await expect(

@@ -1,9 +1,9 @@
+import { submitSignUp } from './support/accountSteps';
 import { fillWearer, submitWatch } from './support/circleSteps';
 import { createUnpairedWatch, postSosRecord } from './support/devServer';
 import {
   expect,
   getButton,
-  getField,
   getVisibleText,
   pressDialogButton,
   test,
@@ -17,12 +17,10 @@ test('a new user signs up, pairs a watch and answers its first alert', async ({
   const watch = await createUnpairedWatch();
 
   await test.step('sign up', async () => {
-    await getButton(page, /Create an account/).click();
-    await getField(page, 'Name').fill('Anna Whitfield');
-    await getField(page, 'Email').fill(createRandomEmail());
-    await getField(page, 'Phone number').fill('(312) 555-0142');
-    await getField(page, 'Password').fill(TEST_PASSWORD);
-    await getButton(page, 'Create account').click();
+    await submitSignUp(page, {
+      email: createRandomEmail(),
+      password: TEST_PASSWORD,
+    });
     await getButton(page, 'Accept').click();
   });
 

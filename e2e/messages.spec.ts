@@ -2,18 +2,19 @@ import type { Page } from '@playwright/test';
 import { SECURE_STORAGE_PREFIX } from '../dev/preview/previewSettings';
 import type { Schemas } from '../src/services/api/types';
 import { TOKENS_KEY } from '../src/services/session/storageKeys';
+import { submitSignIn } from './support/accountSteps';
 import { getPushes } from './support/devServer';
 import {
   expect,
   getButton,
   getField,
   getVisibleText,
+  openTab,
   test,
 } from './support/fixtures';
 import {
   getMessageCommands,
   getMessageRow,
-  openMessagesTab,
   postAudioRecord,
   postStatusRecord,
   postTextRecord,
@@ -56,18 +57,16 @@ async function revokeSession(page: Page): Promise<void> {
 }
 
 async function signInAndOpenThread(page: Page, user: TestUser): Promise<void> {
-  await getField(page, 'Email').fill(user.email);
-  await getField(page, 'Password').fill(user.password);
-  await getButton(page, 'Sign in').click();
-  await openMessagesTab(page);
+  await submitSignIn(page, user);
+  await openTab(page, 'Messages');
 }
 
-test('check 3: the ticks progress to acknowledged and a push arrives', async ({
+test('acceptance check 3: the ticks progress to acknowledged and a push arrives', async ({
   openApp,
 }) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
   const row = getMessageRow(page, 'Drink water please');
 
   await sendMessage(page, 'Drink water please');
@@ -82,12 +81,12 @@ test('check 3: the ticks progress to acknowledged and a push arrives', async ({
     .toMatchObject([{ title: 'Rose acknowledged your message' }]);
 });
 
-test('check 4: a message written offline waits, then is sent', async ({
+test('acceptance check 4: a message written offline waits, then is sent', async ({
   openApp,
 }) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
   await expect(getVisibleText(page, 'No messages yet').last()).toBeVisible();
   await page.context().setOffline(true);
   const row = getMessageRow(page, 'See you tonight');
@@ -100,10 +99,12 @@ test('check 4: a message written offline waits, then is sent', async ({
   await expect.poll(() => getCommandTexts(circle)).toEqual(['See you tonight']);
 });
 
-test('check 5: input stops at 160 characters', async ({ openApp }) => {
+test('acceptance check 5: input stops at 160 characters', async ({
+  openApp,
+}) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
 
   await getField(page, 'Message').pressSequentially('a'.repeat(161));
 
@@ -111,11 +112,13 @@ test('check 5: input stops at 160 characters', async ({ openApp }) => {
   await expect(getVisibleText(page, '160/160')).toBeVisible();
 });
 
-test('check 11: ten quick taps play one clip', async ({ openApp }) => {
+test('acceptance check 11: ten quick taps play one clip', async ({
+  openApp,
+}) => {
   const circle = await createTestCircle();
   await postAudioRecord(circle);
   const page = await openApp({ user: circle.admin });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
   const playbackStarts = await recordPlaybackStarts(page);
 
   await getButton(page, 'Play voice message').click({ clickCount: 10 });
@@ -131,7 +134,7 @@ test('the server accepts a full input of accented, CJK and emoji text', async ({
 }) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
 
   await getField(page, 'Message').focus();
   await page.keyboard.insertText(`é水a${'😀'.repeat(100)}`);
@@ -166,14 +169,14 @@ test('five queued messages reach the watch once each and in order, across a rest
         });
       }),
   });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
   for (const text of texts) await sendMessage(page, text);
   await expect(getMessageRow(page, 'Five')).toContainText('Waiting to send');
 
   await page.goto('about:blank');
   isSocketBlocked = false;
   await page.goBack();
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
 
   await expect(getMessageRow(page, 'Five')).toContainText('Sent');
   await expect(page.getByTestId('message-row')).toHaveCount(5);
@@ -214,7 +217,7 @@ test('scrolling back loads earlier pages', async ({ openApp }) => {
     await postTextRecord(circle, `Note ${number}`);
   }
   const page = await openApp({ user: circle.admin });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
   await page.getByTestId('message-list').hover();
 
   await expect(async () => {
@@ -234,7 +237,7 @@ test('the draft survives a refused refresh, and another account sees none of it'
   const circle = await createTestCircle();
   const member = await addTestMember(circle);
   const page = await openApp({ user: circle.admin });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
   await getField(page, 'Message').fill('About your appointment');
 
   await revokeSession(page);

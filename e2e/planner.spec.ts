@@ -5,6 +5,7 @@ import {
   getButton,
   getField,
   getVisibleText,
+  openTab,
   pressDialogButton,
   test,
 } from './support/fixtures';
@@ -12,7 +13,6 @@ import {
   advanceClockTo,
   createTestTask,
   getCurrentDay,
-  openPlannerTab,
   postTaskDoneRecord,
 } from './support/plannerData';
 import { addTestMember, createTestCircle } from './support/testData';
@@ -24,7 +24,7 @@ async function createCircleAt(time: string) {
   return circle;
 }
 
-test('check 10: a daily task is pending, then missed, then done', async ({
+test('acceptance check 10: a daily task is pending, then missed, then done', async ({
   openApp,
 }) => {
   const circle = await createCircleAt('08:00');
@@ -32,7 +32,7 @@ test('check 10: a daily task is pending, then missed, then done', async ({
     user: circle.admin,
     timezoneId: 'America/Phoenix',
   });
-  await openPlannerTab(page);
+  await openTab(page, 'Planner');
   await expect(getVisibleText(page, 'Nothing planned yet')).toBeVisible();
 
   await getButton(page, 'Add a task').click();
@@ -70,7 +70,7 @@ test('a viewer in Tokyo sees the date and the times of the wearer', async ({
     timezoneId: 'Asia/Tokyo',
   });
 
-  await openPlannerTab(page);
+  await openTab(page, 'Planner');
 
   await expect(
     page.getByRole('radio', { name: `Today, ${formatFullDate(today, today)}` }),
@@ -92,7 +92,7 @@ test('an edit and a deletion leave yesterday as it was', async ({
   await createTestTask(circle, { title: 'Short walk', category: 'walk' });
   await advanceClockTo(circle, '07:00');
   const page = await openApp({ user: circle.admin });
-  await openPlannerTab(page);
+  await openTab(page, 'Planner');
 
   await getButton(page, /^Short walk, 9:00 AM, Pending/).click();
   await getField(page, 'Title').fill('Long walk');

@@ -1,16 +1,24 @@
+import { openVitals } from './support/circleSteps';
 import {
   getPushes,
   postLocationRecord,
   postVitalsRecord,
 } from './support/devServer';
-import { expect, getButton, getVisibleText, test } from './support/fixtures';
-import { openLocation, openVitals } from './support/telemetrySteps';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  openTab,
+  test,
+} from './support/fixtures';
 import { addTestMember, createTestCircle } from './support/testData';
 
-test('acceptance check 6: satellite location', async ({ openApp }) => {
+test('acceptance check 6: a GPS fix shows as a pin, and Directions opens the map app', async ({
+  openApp,
+}) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
-  await openLocation(page);
+  await openTab(page, 'Location');
   await expect(
     page.getByRole('heading', { name: 'No location yet' }),
   ).toBeVisible();
@@ -20,7 +28,7 @@ test('acceptance check 6: satellite location', async ({ openApp }) => {
   await expect(
     page.getByRole('img', { name: /^Satellite map with the position of Rose/ }),
   ).toBeVisible();
-  await expect(getVisibleText(page, 'Updated just now')).toBeVisible();
+  await expect(getVisibleText(page, 'Located just now')).toBeVisible();
   await expect(getVisibleText(page, 'Within 12 m')).toBeVisible();
 
   // The URL is recorded in place of opening it, so the test needs no network.
@@ -37,7 +45,9 @@ test('acceptance check 6: satellite location', async ({ openApp }) => {
   );
 });
 
-test('acceptance check 7: vitals and low battery', async ({ openApp }) => {
+test('acceptance check 7: a low battery shows on Vitals and is pushed once', async ({
+  openApp,
+}) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
   await openVitals(page);
@@ -61,7 +71,7 @@ test('two members share one Locate now request', async ({ openApp }) => {
     adminPage,
     await openApp({ user: await addTestMember(circle) }),
   ];
-  await Promise.all(pages.map(openLocation));
+  await Promise.all(pages.map(page => openTab(page, 'Location')));
 
   await getButton(adminPage, 'Locate now').click();
   for (const page of pages) {

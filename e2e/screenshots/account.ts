@@ -1,29 +1,23 @@
-import type { Page } from '@playwright/test';
 import {
   openProfileRow,
   submitNewPassword,
   submitSignIn,
   waitForResetLink,
 } from '../support/accountSteps';
-import { captureScreen } from '../support/captureScreen';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  captureWhenVisible,
+  holdRequests,
+} from '../support/captureScreen';
 import { API_URL } from '../support/environment';
-import { getButton, getField, getVisibleText, test } from '../support/fixtures';
+import { getButton, getField, test } from '../support/fixtures';
 import {
   createTestCircle,
   createTestUser,
+  LONG_MEMBER_NAME,
   publicApi,
 } from '../support/testData';
-
-const LONG_NAME = 'Bartholomew-Alexander Wolfeschlegelstein';
-
-async function captureWhenVisible(
-  page: Page,
-  text: string | RegExp,
-  name: string,
-) {
-  await getVisibleText(page, text).first().waitFor();
-  await captureScreen(page, name);
-}
 
 test('sign in, sign up and forgot password', async ({ openApp }) => {
   const user = await createTestUser();
@@ -96,7 +90,7 @@ test('profile', async ({ openApp }) => {
 });
 
 test('profile without notifications or a circle', async ({ openApp }) => {
-  const user = await createTestUser({ name: LONG_NAME });
+  const user = await createTestUser({ name: LONG_MEMBER_NAME });
   const page = await openApp({ user, permission: 'denied' });
   await getButton(page, 'Profile').click();
   await captureWhenVisible(page, 'Always on', 'profile-denied');
@@ -109,13 +103,12 @@ test('profile without notifications or a circle', async ({ openApp }) => {
 
 test('FAQ', async ({ openApp }) => {
   const page = await openApp({ user: await createTestUser() });
-  // A route that is never fulfilled keeps the skeleton on screen.
-  await page.route(`${API_URL}/faq`, () => undefined, { times: 1 });
+  const failRequests = await holdRequests(page, `${API_URL}/faq`);
   await openProfileRow(page, 'FAQ');
-  await captureScreen(page, 'faq-loading');
-  await getButton(page, 'Back').click();
+  await captureLoadingAndError(page, 'faq', failRequests);
 
-  await page.getByRole('button', { name: 'FAQ' }).click();
+  await page.unroute(`${API_URL}/faq`);
+  await getButton(page, 'Retry').click();
   await getButton(page, /^What happens when the SOS/).click();
   await captureScreen(page, 'faq');
   await getField(page, 'Search').fill('warranty');

@@ -1,44 +1,38 @@
-import type { Page } from '@playwright/test';
 import { subHours } from 'date-fns';
 
-import { captureScreen } from '../support/captureScreen';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  captureWhenVisible,
+  holdRequests,
+} from '../support/captureScreen';
 import {
   advanceClock,
   getServerTime,
   postLocationRecord,
   postSosRecord,
   postVitalsRecord,
-  postWatchRecord,
 } from '../support/devServer';
 import {
   expect,
   getButton,
   getField,
   getVisibleText,
+  openTab,
   test,
 } from '../support/fixtures';
+import { postTextRecord } from '../support/messageSteps';
 import {
   addTestMember,
   createTestCircle,
+  disconnectWatch,
+  LONG_MEMBER_NAME,
+  LONG_WEARER_NAME,
   registerTestDevice,
+  updateMember,
   type TestCircle,
   type TestUser,
 } from '../support/testData';
-
-const LONG_WEARER_NAME = 'Maximiliana-Josephine Featherstonehaugh';
-const LONG_MEMBER_NAME = 'Bartholomew-Alexander Wolfeschlegelstein';
-
-async function captureWhenVisible(
-  page: Page,
-  text: string | RegExp,
-  name: string,
-) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
-const openAlertsTab = (page: Page) =>
-  page.getByRole('tab', { name: /^Alerts/ }).click();
 
 async function addAlertHistory(circle: TestCircle, handler: TestUser) {
   const pastAlerts = [
@@ -74,10 +68,7 @@ async function createActiveCircle(wearerName?: string, memberName?: string) {
   });
   await circle.admin.api.post('/me/test-alert');
   await addAlertHistory(circle, member);
-  await postWatchRecord(circle.imei, 'msg', {
-    text: 'Back from my walk',
-    at: await getServerTime(),
-  });
+  await postTextRecord(circle, 'Back from my walk');
   await postLocationRecord(circle.imei);
   await postVitalsRecord(circle.imei);
   await advanceClock(130);
@@ -95,7 +86,7 @@ test('an alert from press to history', async ({ openApp }) => {
     'Nobody is handling this yet.',
     'home-open-alert',
   );
-  await openAlertsTab(page);
+  await openTab(page, 'Alerts');
   await captureWhenVisible(page, 'False alarm', 'alerts-open-alert');
   await page.getByTestId('open-alert-banner').click();
   await captureWhenVisible(page, 'Emergency info', 'alert-open');
@@ -111,7 +102,7 @@ test('an alert from press to history', async ({ openApp }) => {
   await member.api.post('/alerts/{id}/request-backup', { path: { id } });
   await captureWhenVisible(page, 'Daniel needs backup', 'alert-backup');
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await captureWhenVisible(
     page,
     'Daniel is handling this.',
@@ -130,7 +121,7 @@ test('an alert from press to history', async ({ openApp }) => {
   await captureWhenVisible(page, 'Share as text', 'alert-resolved');
 
   await getButton(page, 'Back').click();
-  await openAlertsTab(page);
+  await openTab(page, 'Alerts');
   await captureWhenVisible(page, 'Alerts are kept for two years.', 'alerts');
   await page.context().setOffline(true);
   await captureWhenVisible(page, /^You’re offline/, 'alerts-offline');
@@ -158,7 +149,7 @@ test('long names, another time zone, repeated presses and no map', async ({
     'home-open-alert-long-names',
   );
   await getButton(page, 'Open alert').click();
-  await captureWhenVisible(page, 'Handle all 2', 'alert-open-long-names');
+  await captureWhenVisible(page, 'Handle both', 'alert-open-long-names');
   await getButton(page, 'I’m handling this').click();
   await getButton(page, `Call ${LONG_MEMBER_NAME}`).scrollIntoViewIfNeeded();
   await captureWhenVisible(page, 'Handle 1 more alert', 'alert-own-long-names');
@@ -172,7 +163,7 @@ test('Home of a new circle, a silent watch and no watch', async ({
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin, permission: 'denied' });
   await captureWhenVisible(page, 'Finish setting up', 'home-new-circle');
-  await openAlertsTab(page);
+  await openTab(page, 'Alerts');
   await captureWhenVisible(page, 'No alerts yet', 'alerts-empty');
 
   const member = await addTestMember(circle);
@@ -185,9 +176,7 @@ test('Home of a new circle, a silent watch and no watch', async ({
     'Watch is offline',
     'home-watch-offline',
   );
-  await circle.admin.api.delete('/circles/{id}/watch', {
-    path: { id: circle.id },
-  });
+  await disconnectWatch(circle);
   await captureWhenVisible(memberPage, 'Not paired', 'home-no-watch');
 });
 
@@ -212,12 +201,9 @@ test('missing rights, low battery and an offline phone', async ({
   await page.context().setOffline(true);
   await captureWhenVisible(page, 'Can’t check now', 'home-offline');
   await page.context().setOffline(false);
-  await circle.admin.api.patch('/circles/{id}/members/{userId}', {
-    path: { id: circle.id, userId: member.id },
-    body: { rights: { alerts: false } },
-  });
+  await updateMember(circle, member, { rights: { alerts: false } });
   await captureWhenVisible(page, 'Rose’s watch', 'home-no-alerts-right');
-  await openAlertsTab(page);
+  await openTab(page, 'Alerts');
   await captureWhenVisible(
     page,
     /^You don’t get Rose’s alerts/,
@@ -225,37 +211,62 @@ test('missing rights, low battery and an offline phone', async ({
   );
 });
 
-const DATA_ROUTES = /\/(summary|alert-stats|alerts(\/[\w-]+)?)(\?.*)?$/;
+test('a handler who leaves', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  const member = await addTestMember(circle);
+  const id = await postSosRecord(circle.imei);
+  await member.api.post('/alerts/{id}/ack', { path: { id } });
+  await updateMember(circle, member, { rights: { alerts: false } });
+  const page = await openApp({ user: circle.admin });
+  await captureWhenVisible(page, 'No handler', 'home-handler-gone');
+  await getButton(page, 'Open alert').click();
+  await captureWhenVisible(
+    page,
+    /can no longer handle this$/,
+    'alert-handler-gone',
+  );
+});
 
-for (const state of ['loading', 'error'] as const) {
-  test(`the ${state} states`, async ({ openApp }) => {
-    const circle = await createTestCircle();
-    const page = await openApp({
-      user: circle.admin,
-      prepare: newPage =>
-        newPage.route(DATA_ROUTES, async route => {
-          if (state === 'error') {
-            await route.fulfill({
-              status: 500,
-              json: { code: 'internal_error', message: 'injected failure' },
-            });
-          }
-        }),
-    });
-    const indicator =
-      state === 'loading'
-        ? page.getByRole('progressbar')
-        : getButton(page, 'Retry');
-    const captureState = async (screenName: string) => {
-      await expect(indicator.last()).toBeVisible();
-      await captureScreen(page, `${screenName}-${state}`);
-    };
+test('a failed acknowledgement', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  await postSosRecord(circle.imei);
+  const page = await openApp({ user: circle.admin });
+  const failRequests = await holdRequests(page, '**/alerts/*/ack');
+  await getButton(page, 'Open alert').click();
+  await getButton(page, 'I’m handling this').click();
+  failRequests();
+  await captureWhenVisible(
+    page,
+    /^Something went wrong/,
+    'alert-answer-failed',
+  );
+});
 
-    await captureState('home');
-    await openAlertsTab(page);
-    await captureState('alerts');
-    await postSosRecord(circle.imei);
-    await page.getByTestId('open-alert-banner').click();
-    await captureState('alert');
+test('Home loading and error', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  let failRequests = () => {};
+  const page = await openApp({
+    user: circle.admin,
+    prepare: async newPage => {
+      failRequests = await holdRequests(newPage, '**/circles/*/summary');
+    },
   });
-}
+  await captureLoadingAndError(page, 'home', failRequests);
+});
+
+test('Alerts loading and error', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  const page = await openApp({ user: circle.admin });
+  const failRequests = await holdRequests(page, /\/circles\/[\w-]+\/alert/);
+  await openTab(page, 'Alerts');
+  await captureLoadingAndError(page, 'alerts', failRequests);
+});
+
+test('Alert detail loading and error', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  const page = await openApp({ user: circle.admin });
+  const failRequests = await holdRequests(page, '**/alerts/*');
+  await postSosRecord(circle.imei);
+  await getButton(page, 'Open alert').click();
+  await captureLoadingAndError(page, 'alert', failRequests);
+});

@@ -1,6 +1,9 @@
-import type { Page } from '@playwright/test';
-import { EventEmitter, once } from 'node:events';
-import { captureScreen } from '../support/captureScreen';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  captureWhenVisible,
+  holdRequests,
+} from '../support/captureScreen';
 import {
   fillWearer,
   openCircleMembers,
@@ -26,19 +29,11 @@ import {
   addTestMember,
   createTestCircle,
   createTestUser,
+  LONG_MEMBER_NAME,
+  LONG_WEARER_NAME,
   registerTestDevice,
+  updateMember,
 } from '../support/testData';
-
-const LONG_NAME = 'Wilhelmina Featherstonehaugh-Cholmondley';
-
-async function captureWithText(
-  page: Page,
-  name: string,
-  text: string | RegExp,
-) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('first run', async ({ openApp }) => {
   const expiredWatch = await createUnpairedWatch();
@@ -47,46 +42,50 @@ test('first run', async ({ openApp }) => {
     user: await createTestUser(),
     permission: 'undetermined',
   });
-  await captureWithText(
+  await captureWhenVisible(
     page,
-    'circles-empty',
     'Pair a watch or accept an invitation',
+    'circles-empty',
   );
 
   await getButton(page, 'Pair a watch').click();
-  await captureWithText(page, 'pair-watch', 'Step 1 of 2');
+  await captureWhenVisible(page, 'Step 1 of 2', 'pair-watch');
   await submitWatch(page, expiredWatch);
-  await captureWithText(page, 'pair-watch-error', 'Code expired');
+  await captureWhenVisible(page, 'Code expired', 'pair-watch-error');
 
   await submitWatch(page, await createUnpairedWatch());
   await getButton(page, 'Pair watch').click();
-  await captureWithText(page, 'pair-wearer-invalid', 'Enter a name');
+  await captureWhenVisible(page, 'Enter a name', 'pair-wearer-invalid');
   await fillWearer(page);
   await getButton(page, /^Time zone/).click();
-  await captureWithText(page, 'pair-time-zone', 'City or country');
+  await captureWhenVisible(page, 'City or country', 'pair-time-zone');
   await getButton(page, 'Close').click();
 
   await getButton(page, 'Pair watch').click();
-  await captureWithText(
+  await captureWhenVisible(
     page,
-    'notifications-request',
     'Know when Rose needs you',
+    'notifications-request',
   );
   await getButton(page, 'Allow notifications').click();
   await pressDialogButton(page, 'Don’t allow');
-  await captureWithText(page, 'notifications-denied', 'Open settings');
+  await captureWhenVisible(page, 'Open settings', 'notifications-denied');
   await getButton(page, 'Open settings').click();
   await pressDialogButton(page, 'Allow');
-  await captureWithText(page, 'notifications-granted', 'Notifications are on');
+  await captureWhenVisible(
+    page,
+    'Notifications are on',
+    'notifications-granted',
+  );
 });
 
 test('circles list', async ({ openApp }) => {
   const { admin } = await createTestCircle();
-  const { imei } = await createTestCircle({ admin, name: LONG_NAME });
+  const { imei } = await createTestCircle({ admin, name: LONG_WEARER_NAME });
   const page = await openApp({ user: admin });
   await openCirclesList(page);
   await postSosRecord(imei);
-  await captureWithText(page, 'circles-list', 'Emergency');
+  await captureWhenVisible(page, 'Emergency', 'circles-list');
 
   const invitedPage = await openApp({
     user: await createTestUser(),
@@ -94,10 +93,10 @@ test('circles list', async ({ openApp }) => {
   });
   await expect(getVisibleText(invitedPage, 'You’re invited')).toBeVisible();
   await getButton(invitedPage, 'Join circle').click();
-  await captureWithText(
+  await captureWhenVisible(
     invitedPage,
-    'circles-link-invalid',
     /This code isn’t valid/,
+    'circles-link-invalid',
   );
 });
 
@@ -121,9 +120,12 @@ test('members and invites', async ({ openApp }) => {
       rights: { location: false },
     }),
   );
-  await registerTestDevice(await addTestMember(circle, { name: LONG_NAME }), {
-    canBypassMute: false,
-  });
+  await registerTestDevice(
+    await addTestMember(circle, { name: LONG_MEMBER_NAME }),
+    {
+      canBypassMute: false,
+    },
+  );
   await registerTestDevice(
     await addTestMember(circle, { name: 'Sam Okafor' }),
     { notificationsEnabled: false },
@@ -131,20 +133,20 @@ test('members and invites', async ({ openApp }) => {
   const page = await openApp({ user: circle.admin });
 
   await openCircleMembers(page);
-  await captureWithText(page, 'members', 'lee@example.com');
+  await captureWhenVisible(page, 'lee@example.com', 'members');
   await getButton(page, /Emergency info/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'members-invites');
   await getButton(page, /lee@example.com/).click();
-  await captureWithText(page, 'members-invite-sheet', 'Send again');
+  await captureWhenVisible(page, 'Send again', 'members-invite-sheet');
   await getButton(page, 'Close').click();
 
   for (const [name, memberName] of [
     ['rights', /Priya Nair/],
-    ['rights-unreachable', /Wilhelmina/],
+    ['rights-unreachable', /Bartholomew/],
     ['rights-last-admin', /\(you\)/],
   ] as const) {
     await getButton(page, memberName).click();
-    await captureWithText(page, name, 'Member rights');
+    await captureWhenVisible(page, 'Member rights', name);
     await getButton(page, 'Back').click();
   }
 
@@ -152,11 +154,11 @@ test('members and invites', async ({ openApp }) => {
   await getField(page, 'Their email').fill('morgan@example.com');
   await captureScreen(page, 'invite');
   await getButton(page, 'Send invitation').click();
-  await captureWithText(page, 'invite-sent', 'Invitation sent');
+  await captureWhenVisible(page, 'Invitation sent', 'invite-sent');
   await getButton(page, 'Done').click();
 
   await page.context().setOffline(true);
-  await captureWithText(page, 'members-offline', /You’re offline/);
+  await captureWhenVisible(page, /You’re offline/, 'members-offline');
 });
 
 test('members while loading, failing and not permitted', async ({
@@ -165,49 +167,33 @@ test('members while loading, failing and not permitted', async ({
   const circle = await createTestCircle();
   const member = await addTestMember(circle);
   const page = await openApp({ user: circle.admin });
-  const failure = new EventEmitter();
-  const failureSignal = once(failure, 'start');
-  await page.route(`${API_URL}/circles/*/members`, async route => {
-    await failureSignal;
-    await route.fulfill({
-      response: await route.fetch(),
-      status: 500,
-      json: { code: 'internal_error', message: '' },
-    });
-  });
+  const failRequests = await holdRequests(page, `${API_URL}/circles/*/members`);
 
   await openCircleMembers(page);
-  await captureScreen(page, 'members-loading');
-  failure.emit('start');
-  await captureWithText(page, 'members-error', 'That didn’t load');
+  await captureLoadingAndError(page, 'members', failRequests);
 
-  const setRole = (userId: string, role: 'admin' | 'member') =>
-    circle.admin.api.patch('/circles/{id}/members/{userId}', {
-      path: { id: circle.id, userId },
-      body: { role },
-    });
-  await setRole(member.id, 'admin');
-  await setRole(circle.admin.id, 'member');
-  await captureWithText(page, 'members-not-permitted', 'Not permitted');
+  await updateMember(circle, member, { role: 'admin' });
+  await updateMember(circle, circle.admin, { role: 'member' });
+  await captureWhenVisible(page, 'Not permitted', 'members-not-permitted');
 });
 
 test('wearer details and emergency info', async ({ openApp }) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
   await openWearerDetails(page);
-  await captureWithText(page, 'wearer', 'Born in 1941');
+  await captureWhenVisible(page, 'Born in 1941', 'wearer');
   await getButton(page, 'Delete circle').scrollIntoViewIfNeeded();
   await captureScreen(page, 'wearer-watch');
 
   await getButton(page, 'Edit details').click();
-  await captureWithText(page, 'wearer-edit', 'Birth year');
+  await captureWhenVisible(page, 'Birth year', 'wearer-edit');
   await getButton(page, 'Close').click();
   await getButton(page, 'Replace the watch').click();
-  await captureWithText(page, 'wearer-replace-watch', 'Pair this watch');
+  await captureWhenVisible(page, 'Pair this watch', 'wearer-replace-watch');
   await getButton(page, 'Back').click();
 
   await getButton(page, /Emergency info/).click();
-  await captureWithText(page, 'emergency-empty', 'Nothing here yet');
+  await captureWhenVisible(page, 'Nothing here yet', 'emergency-empty');
   await getButton(page, 'Add emergency info').click();
   await getField(page, 'Home address').fill(
     '418 Alder Street, Apt 2B\nChicago, IL 60614',
@@ -221,15 +207,15 @@ test('wearer details and emergency info', async ({ openApp }) => {
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'Emergency info saved.')).toBeVisible();
   await expect(getVisibleText(page, 'Emergency info saved.')).toBeHidden();
-  await captureWithText(page, 'emergency', 'Key safe 4821');
+  await captureWhenVisible(page, 'Key safe 4821', 'emergency');
 
   const memberPage = await openApp({ user: await addTestMember(circle) });
   await openWearerDetails(memberPage);
-  await captureWithText(memberPage, 'wearer-as-member', 'Born in 1941');
+  await captureWhenVisible(memberPage, 'Born in 1941', 'wearer-as-member');
   await getButton(memberPage, /Emergency info/).click();
-  await captureWithText(
+  await captureWhenVisible(
     memberPage,
-    'emergency-as-member',
     'Shown only during an alert',
+    'emergency-as-member',
   );
 });

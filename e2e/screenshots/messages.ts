@@ -1,33 +1,38 @@
-import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
-import { captureScreen } from '../support/captureScreen';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  captureWhenVisible,
+  holdRequests,
+} from '../support/captureScreen';
 import { getServerTime } from '../support/devServer';
 import {
   expect,
   getButton,
   getField,
   getVisibleText,
+  openTab,
   test,
 } from '../support/fixtures';
 import {
   getMessageRow,
-  openMessagesTab,
   postAudioRecord,
   postStatusRecord,
   postTextRecord,
   sendMessage,
 } from '../support/messageSteps';
-import { addTestMember, createTestCircle } from '../support/testData';
+import {
+  addTestMember,
+  createTestCircle,
+  disconnectWatch,
+  LONG_WEARER_NAME,
+  updateCircle,
+} from '../support/testData';
 
 const THREAD_ROUTE = '**/circles/*/messages*';
 const LONG_TEXT =
   'The pharmacy called: your new tablets are ready. I’ll collect them after work and bring them over with the groceries, around six. Anything else you need today?';
-
-async function captureWhenVisible(page: Page, text: string, name: string) {
-  await expect(getVisibleText(page, text).last()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('conversation', async ({ openApp }) => {
   const circle = await createTestCircle();
@@ -35,8 +40,8 @@ test('conversation', async ({ openApp }) => {
   await postTextRecord(circle, 'Good night, dear', yesterday);
   const page = await openApp({ user: circle.admin });
   const memberPage = await openApp({ user: await addTestMember(circle) });
-  await openMessagesTab(page);
-  await openMessagesTab(memberPage);
+  await openTab(page, 'Messages');
+  await openTab(memberPage, 'Messages');
 
   await sendMessage(page, 'Good morning! Did you sleep well?');
   await postStatusRecord(circle, 'ack', 'Good morning! Did you sleep well?');
@@ -59,7 +64,7 @@ test('conversation', async ({ openApp }) => {
 
 test('failures', async ({ openApp }) => {
   const circle = await createTestCircle({
-    name: 'Maximiliana-Josephine Featherstonehaugh',
+    name: LONG_WEARER_NAME,
   });
   await postAudioRecord(circle);
   const page = await openApp({
@@ -74,30 +79,25 @@ test('failures', async ({ openApp }) => {
       });
     },
   });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
   await sendMessage(page, 'Lunch at noon?');
   await expect(getMessageRow(page, 'Lunch at noon?')).toContainText('Sent');
   await getButton(page, 'Play voice message').click();
   await sendMessage(page, 'Call me when you can');
   await captureWhenVisible(page, 'Failed to send', 'messages-failed');
 
-  await circle.admin.api.delete('/circles/{id}/watch', {
-    path: { id: circle.id },
-  });
+  await disconnectWatch(circle);
   await captureWhenVisible(page, 'Not delivered', 'messages-no-watch');
 });
 
 test('empty and turned off', async ({ openApp }) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
   await captureWhenVisible(page, 'No messages yet', 'messages-empty');
 
   await postTextRecord(circle, 'Back from my walk');
-  await circle.admin.api.patch('/circles/{id}', {
-    path: { id: circle.id },
-    body: { watchRights: { receiveMessages: false } },
-  });
+  await updateCircle(circle, { watchRights: { receiveMessages: false } });
   await expect(getField(page, 'Message')).not.toBeEditable();
   await captureScreen(page, 'messages-turned-off');
 });
@@ -105,26 +105,15 @@ test('empty and turned off', async ({ openApp }) => {
 test('loading and error', async ({ openApp }) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
-  let failRequests: () => void = () => undefined;
-  const failure = new Promise<void>(resolve => (failRequests = resolve));
-  await page.route(THREAD_ROUTE, async route => {
-    await failure;
-    await route.fulfill({
-      status: 500,
-      json: { code: 'internal_error', message: 'injected failure' },
-    });
-  });
-  await openMessagesTab(page);
-  await captureScreen(page, 'messages-loading');
-
-  failRequests();
-  await captureWhenVisible(page, 'That didn’t load', 'messages-error');
+  const failRequests = await holdRequests(page, THREAD_ROUTE);
+  await openTab(page, 'Messages');
+  await captureLoadingAndError(page, 'messages', failRequests);
 });
 
 test('not permitted', async ({ openApp }) => {
   const circle = await createTestCircle();
   const member = await addTestMember(circle, { rights: { message: false } });
   const page = await openApp({ user: member });
-  await openMessagesTab(page);
+  await openTab(page, 'Messages');
   await captureWhenVisible(page, 'Not permitted', 'messages-not-permitted');
 });

@@ -1,12 +1,15 @@
-import type { Page } from '@playwright/test';
-
 import { addCalendarDays } from '../../src/utils/calendarDate';
-import { captureScreen } from '../support/captureScreen';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  captureWhenVisible,
+  holdRequests,
+} from '../support/captureScreen';
 import {
   expect,
   getButton,
   getField,
-  getVisibleText,
+  openTab,
   pressDialogButton,
   test,
 } from '../support/fixtures';
@@ -14,18 +17,17 @@ import {
   advanceClockTo,
   createTestTask,
   getCurrentDay,
-  openPlannerTab,
   postTaskDoneRecord,
 } from '../support/plannerData';
-import { addTestMember, createTestCircle } from '../support/testData';
+import {
+  addTestMember,
+  createTestCircle,
+  disconnectWatch,
+  LONG_WEARER_NAME,
+} from '../support/testData';
 
 const OCCURRENCES_URL = /\/occurrences/;
 const TASK_URL = /\/tasks\/[^/]+$/;
-
-async function captureWhenVisible(page: Page, text: string, name: string) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 /** A circle at 09:41 with two tasks done, one missed and two pending. */
 async function createPlannedCircle() {
@@ -57,7 +59,7 @@ async function createPlannedCircle() {
 test('planner and task editor', async ({ openApp }) => {
   const circle = await createPlannedCircle();
   const page = await openApp({ user: circle.admin });
-  await openPlannerTab(page);
+  await openTab(page, 'Planner');
   await captureWhenVisible(page, '2 of 5 done', 'planner');
 
   await getButton(page, /^Short walk/).click();
@@ -113,7 +115,7 @@ test('planner of a member in another zone, with long texts', async ({
   openApp,
 }) => {
   const circle = await createTestCircle({
-    name: 'Maximiliana-Josephine Featherstonehaugh',
+    name: LONG_WEARER_NAME,
   });
   await advanceClockTo(circle, '20:00');
   await createTestTask(circle, {
@@ -125,31 +127,22 @@ test('planner of a member in another zone, with long texts', async ({
     user: await addTestMember(circle),
     timezoneId: 'Asia/Tokyo',
   });
-  await openPlannerTab(page);
+  await openTab(page, 'Planner');
   await captureWhenVisible(page, '0 of 1 done', 'planner-read-only');
 });
 
 test('planner and task editor without data', async ({ openApp }) => {
   const circle = await createTestCircle();
   const page = await openApp({ user: circle.admin });
-  let releaseRequests = () => {};
-  const release = new Promise<void>(resolve => (releaseRequests = resolve));
-  await page.route(OCCURRENCES_URL, async route => {
-    await release;
-    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
-  });
-  await openPlannerTab(page);
-  await captureScreen(page, 'planner-loading');
-  releaseRequests();
-  await captureWhenVisible(page, 'That didn’t load', 'planner-error');
+  const failRequests = await holdRequests(page, OCCURRENCES_URL);
+  await openTab(page, 'Planner');
+  await captureLoadingAndError(page, 'planner', failRequests);
 
   await page.unroute(OCCURRENCES_URL);
   await getButton(page, 'Retry').click();
   await captureWhenVisible(page, 'Nothing planned yet', 'planner-empty');
 
-  await circle.admin.api.delete('/circles/{id}/watch', {
-    path: { id: circle.id },
-  });
+  await disconnectWatch(circle);
   await createTestTask(circle);
   await captureWhenVisible(page, '0 of 1 done', 'planner-no-watch');
 
@@ -164,8 +157,7 @@ test('planner and task editor without data', async ({ openApp }) => {
   );
   await getButton(page, 'Back to planner').click();
 
-  // The handler never answers, so the task stays in its loading state.
-  await page.route(TASK_URL, () => undefined);
+  const failTaskRequests = await holdRequests(page, TASK_URL);
   await getButton(page, /^Medication/).click();
-  await captureWhenVisible(page, 'Edit task', 'task-editor-loading');
+  await captureLoadingAndError(page, 'task-editor', failTaskRequests);
 });

@@ -5,14 +5,32 @@ import { expect, getButton, getField } from './fixtures';
 
 const RESET_PATH_PATTERN = /\/reset-password\?token=\w+/;
 
+interface Credentials {
+  email: string;
+  password: string;
+}
+
 /** From Sign in. */
 export async function submitSignIn(
   page: Page,
-  { email, password }: { email: string; password: string },
+  { email, password }: Credentials,
 ) {
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
+}
+
+/** From Sign in. */
+export async function submitSignUp(
+  page: Page,
+  { email, password }: Credentials,
+) {
+  await getButton(page, 'Create an account').click();
+  await getField(page, 'Name').fill('Anna Whitfield');
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Phone number').fill('(312) 555-0142');
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Create account').click();
 }
 
 /** From Home or the circles list. */

@@ -4,6 +4,7 @@ import {
   FONT_SCALE_EVENT,
   PREVIEW_KEYS,
 } from '../../dev/preview/previewSettings';
+import { getVisibleText, getButton } from './fixtures';
 
 const LAYOUT_DELAY_MS = 300;
 const HIDE_RELOAD_BADGE_STYLE =
@@ -87,4 +88,44 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
   await applyVariant(page, BASE_VARIANT);
+}
+
+/** Captures the screen once it shows `text`. */
+export async function captureWhenVisible(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** Holds the requests that match `url`. The returned function fails them, and all later ones, with a 500. */
+export async function holdRequests(
+  page: Page,
+  url: string | RegExp,
+): Promise<() => void> {
+  let failRequests = () => {};
+  const failure = new Promise<void>(resolve => (failRequests = resolve));
+  await page.route(url, async route => {
+    await failure;
+    await route.fulfill({
+      status: 500,
+      json: { code: 'internal_error', message: 'injected failure' },
+    });
+  });
+  return failRequests;
+}
+
+/** Captures `<name>-loading`, then calls the `failRequests` of `holdRequests` and captures `<name>-error`. */
+export async function captureLoadingAndError(
+  page: Page,
+  name: string,
+  failRequests: () => void,
+): Promise<void> {
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await captureScreen(page, `${name}-loading`);
+  failRequests();
+  await expect(getButton(page, 'Retry').last()).toBeVisible();
+  await captureScreen(page, `${name}-error`);
 }

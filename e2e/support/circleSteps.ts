@@ -35,3 +35,8 @@ export async function openWearerDetails(page: Page) {
     .first()
     .click();
 }
+
+/** From Home. */
+export async function openVitals(page: Page) {
+  await getButton(page, /^Battery and signal/).click();
+}

@@ -123,3 +123,10 @@ export async function pressDialogButton(
 ): Promise<void> {
   await getButton(page.getByRole('alertdialog'), name).click();
 }
+
+export async function openTab(
+  page: Page,
+  name: 'Home' | 'Messages' | 'Location' | 'Alerts' | 'Planner',
+): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}

@@ -13,10 +13,6 @@ interface MessageCommand {
   payload: { messageId: string; text: string };
 }
 
-export async function openMessagesTab(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: /^Messages/ }).click();
-}
-
 export function getMessageRow(page: Page, text: string): Locator {
   return page
     .getByTestId('message-row')

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { Schemas } from '../../src/services/api/types';
 import { advanceClock, getServerTime, postWatchRecord } from './devServer';
 import type { TestCircle } from './testData';
@@ -55,8 +53,4 @@ export async function postTaskDoneRecord(
     date,
     at: await getServerTime(),
   });
-}
-
-export function openPlannerTab(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: /^Planner/ }).click();
 }

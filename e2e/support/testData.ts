@@ -9,6 +9,10 @@ import { createUnpairedWatch, sendRequest } from './devServer';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
+/** Names of about 40 characters. */
+export const LONG_WEARER_NAME = 'Maximiliana-Josephine Featherstonehaugh';
+export const LONG_MEMBER_NAME = 'Bartholomew-Alexander Wolfeschlegelstein';
+
 export const publicApi = createApiClient(sendRequest);
 
 export interface TestUser {
@@ -127,5 +131,32 @@ export async function registerTestDevice(
       canBypassMute: true,
       ...overrides,
     },
+  });
+}
+
+export async function updateCircle(
+  circle: TestCircle,
+  body: Schemas['UpdateCircleRequest'],
+): Promise<void> {
+  await circle.admin.api.patch('/circles/{id}', {
+    path: { id: circle.id },
+    body,
+  });
+}
+
+export async function updateMember(
+  circle: TestCircle,
+  member: TestUser,
+  body: Schemas['UpdateMemberRequest'],
+): Promise<void> {
+  await circle.admin.api.patch('/circles/{id}/members/{userId}', {
+    path: { id: circle.id, userId: member.id },
+    body,
+  });
+}
+
+export async function disconnectWatch(circle: TestCircle): Promise<void> {
+  await circle.admin.api.delete('/circles/{id}/watch', {
+    path: { id: circle.id },
   });
 }

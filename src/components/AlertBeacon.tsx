@@ -2,7 +2,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../services/api/types';
 import { createThemedStyles, radii } from '../theme';
-import { alertTypeIcons } from '../utils/alerts';
+import { getAlertStatusIcon } from '../utils/alerts';
 import { Icon } from './Icon';
 import { usePulse } from './usePulse';
 
@@ -16,7 +16,7 @@ function Halo() {
 }
 
 interface AlertBeaconProps {
-  alert: Pick<Schemas['AlertSummary'], 'type' | 'status'>;
+  alert: Schemas['AlertSummary'];
   size: number;
 }
 
@@ -36,7 +36,7 @@ export function AlertBeacon({ alert, size }: AlertBeaconProps) {
         ]}
       >
         <Icon
-          name={isOpen ? alertTypeIcons[alert.type] : 'account-check'}
+          name={getAlertStatusIcon(alert)}
           size={Math.round(size * 0.46)}
           color="onFill"
         />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
@@ -39,6 +40,8 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A Modal stays above the navigator, where it would hide the alert that a tapped push opens.
+  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(0));
 
@@ -58,7 +61,7 @@ export function BottomSheet({
   return (
     <Modal
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

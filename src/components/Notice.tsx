@@ -1,13 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  createThemedStyles,
-  radii,
-  sizes,
-  spacing,
-  tones,
-  useTheme,
-} from '../theme';
+import { radii, sizes, spacing, tones, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,6 +13,9 @@ const defaultIcons = {
   warning: 'alert-outline',
   danger: 'alert-circle-outline',
 } satisfies Record<string, IconName>;
+
+/** Beside a longer message, the action would squeeze it into a narrow column. */
+const MAX_INLINE_MESSAGE_LENGTH = 40;
 
 interface NoticeProps {
   tone?: keyof typeof defaultIcons;
@@ -39,8 +35,9 @@ export function Notice({
   action,
   testID,
 }: NoticeProps) {
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
+  const isInline =
+    !isCompact && (message ?? '').length <= MAX_INLINE_MESSAGE_LENGTH;
   const { foreground, background } = tones[tone];
   useAnnouncement(
     tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined,
@@ -53,7 +50,7 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} color={foreground} />
-      <View style={styles.body}>
+      <View style={[styles.body, isInline && styles.inlineBody]}>
         <View style={styles.texts}>
           {title !== undefined && (
             <Text variant="bodyStrong" color={foreground}>
@@ -67,7 +64,10 @@ export function Notice({
           )}
         </View>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable
+            onPress={() => action.onPress()}
+            style={[styles.action, isInline && styles.inlineAction]}
+          >
             <Text variant="label" color={foreground} style={styles.actionLabel}>
               {action.label}
             </Text>
@@ -78,30 +78,24 @@ export function Notice({
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText, isNarrow }) => {
-  const isStacked = isLargeText || isNarrow;
-  return {
-    notice: {
-      flexDirection: 'row',
-      gap: spacing.sm + 2,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md + 1,
-      borderRadius: radii.card,
-    },
-    body: {
-      flex: 1,
-      flexDirection: isStacked ? 'column' : 'row',
-      columnGap: spacing.sm,
-    },
-    texts: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 1 },
-    action: {
-      minHeight: sizes.touchTarget,
-      minWidth: sizes.touchTarget,
-      justifyContent: 'center',
-      alignSelf: isStacked ? 'flex-start' : 'center',
-      marginTop: isStacked ? 0 : -spacing.md,
-      marginBottom: -spacing.md,
-    },
-    actionLabel: { textDecorationLine: 'underline' },
-  };
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm + 2,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md + 1,
+    borderRadius: radii.card,
+  },
+  body: { flex: 1 },
+  inlineBody: { flexDirection: 'row', gap: spacing.sm },
+  texts: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 1 },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    alignSelf: 'flex-start',
+    marginBottom: -spacing.sm,
+  },
+  inlineAction: { alignSelf: 'center', marginTop: -spacing.sm },
+  actionLabel: { textDecorationLine: 'underline' },
 });

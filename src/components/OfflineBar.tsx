@@ -8,6 +8,9 @@ import { formatRelativeTime } from '../utils/time';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** The bar can be fixed over a map or a thread, which it must not fill. */
+const TEXT_MAX_SCALE = 1.4;
+
 interface OfflineBarProps {
   /** A query's `dataUpdatedAt`: epoch milliseconds on the phone's clock. */
   updatedAt: number;
@@ -35,8 +38,13 @@ export function OfflineBar({
         size={20}
         color="warning"
       />
-      <Text variant="secondary" color="warning" style={styles.text}>
-        <Text variant="label" color="warning">
+      <Text
+        variant="secondary"
+        color="warning"
+        maxScale={TEXT_MAX_SCALE}
+        style={styles.text}
+      >
+        <Text variant="label" color="warning" maxScale={TEXT_MAX_SCALE}>
           {isOffline ? 'You’re offline. ' : 'Can’t refresh. '}
         </Text>
         {updatedAt > 0 && <DataAge updatedAt={updatedAt} />}

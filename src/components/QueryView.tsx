@@ -38,7 +38,7 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   const isOffline = useIsOffline();
-  const retry = () => void query.refetch();
+  const retryQuery = () => void query.refetch();
 
   if (!isPermitted || getErrorStatus(query.error) === 403) {
     return <NotPermittedState message={notPermittedMessage} />;
@@ -62,7 +62,7 @@ export function QueryView<Data>({
         icon="cloud-off-outline"
         title="You’re offline"
         message="This will load as soon as Kinbell can connect."
-        onRetry={retry}
+        onRetry={retryQuery}
       />
     );
   }
@@ -70,7 +70,7 @@ export function QueryView<Data>({
     return (
       <ErrorState
         message={getErrorMessage(query.error)}
-        onRetry={retry}
+        onRetry={retryQuery}
         isRetrying={query.isFetching}
       />
     );

@@ -20,7 +20,9 @@ export interface RowContentProps {
   subtitleColor?: ColorName;
   icon?: IconName;
   iconTone?: Tone;
-  /** Replaces the icon square, for example with an Avatar. */
+  /** Replaces the icon square. Like the icon, it is left out when the text is large. */
+  avatar?: ReactNode;
+  /** A fixed-size control at the start of the row. */
   leading?: ReactNode;
   /** Status text or a Badge. It moves under the title when the text is large. */
   detail?: ReactNode;
@@ -36,6 +38,7 @@ export function RowContent({
   subtitleColor = 'textSecondary',
   icon,
   iconTone,
+  avatar,
   leading,
   detail,
   trailing,
@@ -45,6 +48,7 @@ export function RowContent({
   return (
     <View style={styles.row}>
       {leading}
+      {!isLargeText && avatar}
       {icon && !isLargeText && <IconSquare icon={icon} tone={iconTone} />}
       <View style={styles.body}>
         <View style={styles.texts}>

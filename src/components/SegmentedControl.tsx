@@ -23,7 +23,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const { isNarrow } = useTheme();
+  const { isNarrow, isLargeText } = useTheme();
   return (
     <View
       role="radiogroup"
@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isLargeText && styles.halfSegment]}
           >
             <View style={[styles.pill, isSelected && styles.selected]}>
               <Text
@@ -73,6 +73,7 @@ const useStyles = createThemedStyles(({ colors, isNarrow }) => ({
     maxWidth: '100%',
     padding: 3,
   },
+  halfSegment: { minWidth: '45%' },
   pill: {
     flexGrow: 1,
     justifyContent: 'center',

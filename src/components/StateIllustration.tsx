@@ -12,7 +12,9 @@ import {
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 
-const SIZE = 168;
+const REGULAR_SIZE = 168;
+/** Leaves room for the text and the action under it. */
+const COMPACT_SIZE = 96;
 
 const toneGradients = {
   primary: 'status',
@@ -31,12 +33,17 @@ export function StateIllustration({
   icon: IconName;
   tone: IllustrationTone;
 }) {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
+  const size = isCompact ? COMPACT_SIZE : REGULAR_SIZE;
+  const emblemSize = Math.round(size * 0.43);
   return (
-    <View aria-hidden style={styles.illustration}>
+    <View
+      aria-hidden
+      style={[styles.illustration, { width: size, height: size }]}
+    >
       <Svg
-        width={SIZE}
-        height={SIZE}
+        width={size}
+        height={size}
         viewBox="0 0 168 168"
         style={StyleSheet.absoluteFill}
       >
@@ -55,8 +62,18 @@ export function StateIllustration({
         <Circle cx={155} cy={58} r={5.5} fill={illustrationColors.members[1]} />
         <Circle cx={116} cy={153} r={6.5} fill={colors.accentFill} />
       </Svg>
-      <Gradient name={toneGradients[tone]} style={styles.emblem}>
-        <Icon name={icon} size={36} color="onFill" />
+      <Gradient
+        name={toneGradients[tone]}
+        style={[
+          styles.emblem,
+          {
+            width: emblemSize,
+            height: emblemSize,
+            borderRadius: emblemSize * 0.3,
+          },
+        ]}
+      >
+        <Icon name={icon} size={Math.round(emblemSize / 2)} color="onFill" />
       </Gradient>
     </View>
   );
@@ -64,16 +81,11 @@ export function StateIllustration({
 
 const styles = StyleSheet.create({
   illustration: {
-    width: SIZE,
-    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.sm,
   },
   emblem: {
-    width: 72,
-    height: 72,
-    borderRadius: 22,
     alignItems: 'center',
     justifyContent: 'center',
     boxShadow: shadows.floating,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { StateIllustration, type IllustrationTone } from './StateIllustration';
@@ -31,6 +31,7 @@ export function EmptyState({
   illustration,
   action,
 }: EmptyStateProps) {
+  const styles = useStyles();
   return (
     <View style={styles.state}>
       {illustration ?? <StateIllustration icon={icon} tone={tone} />}
@@ -98,14 +99,14 @@ export function NotPermittedState({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ isCompact }) => ({
   state: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xl,
+    paddingHorizontal: isCompact ? 0 : spacing.md,
+    paddingVertical: isCompact ? spacing.sm : spacing.xl,
   },
   text: { maxWidth: '100%' },
   action: {
@@ -114,4 +115,4 @@ const styles = StyleSheet.create({
     marginTop: spacing.md,
     paddingHorizontal: spacing.xl,
   },
-});
+}));

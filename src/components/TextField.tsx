@@ -109,7 +109,7 @@ export function TextField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale }) => {
+const useStyles = createThemedStyles(({ colors, fontScale, textScale }) => {
   // A line height shifts the text of a single-line input on iOS, so only the font is taken.
   const { fontFamily, fontSize } = getTextStyle('body', fontScale);
   return {
@@ -126,7 +126,7 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => {
       outlineWidth: 0,
     },
     multiline: {
-      minHeight: 84 * fontScale,
+      minHeight: 84 * Math.min(textScale, 2),
       maxHeight: 180,
       paddingTop: spacing.md + 2,
       textAlignVertical: 'top',

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -29,6 +30,7 @@ async function openPicker(mode: 'date' | 'time', value: string) {
       onConfirm={onConfirm}
       onCancel={onCancel}
     />,
+    { wrapper: NavigationContainer },
   );
   await act(async () => undefined);
   return isIos

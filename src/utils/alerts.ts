@@ -1,6 +1,8 @@
 import { differenceInSeconds } from 'date-fns';
 
+import type { IconName } from '../components/Icon';
 import type { Schemas } from '../services/api/types';
+import type { GradientName } from '../theme';
 import { getFirstName } from './names';
 import { formatClockTimeAtOffset, formatDuration } from './time';
 
@@ -22,11 +24,36 @@ export const alertStatusLabels: Record<Schemas['AlertStatus'], string> = {
   resolved: 'Resolved',
 };
 
-export const alertGradients = {
+const statusGradients = {
   open: 'openAlert',
   acknowledged: 'acknowledgedAlert',
   resolved: 'resolvedAlert',
 } as const;
+
+/** An alert whose handler has left stays acknowledged, and must not look attended to. */
+export function getAlertStatusLabel({
+  status,
+  isHandlerGone,
+}: AlertSummary): string {
+  return isHandlerGone ? 'No handler' : alertStatusLabels[status];
+}
+
+export function getAlertStatusIcon({
+  type,
+  status,
+  isHandlerGone,
+}: AlertSummary): IconName {
+  if (status === 'open') return alertTypeIcons[type];
+  if (status === 'resolved') return 'check-circle';
+  return isHandlerGone ? 'account-alert' : 'account-check';
+}
+
+export function getAlertGradient({
+  status,
+  isHandlerGone,
+}: AlertSummary): GradientName {
+  return isHandlerGone ? 'warning' : statusGradients[status];
+}
 
 /** Returns "Emergency: Rose" or "Rose asked for help". */
 export function getAlertTitle({ type, wearerName }: AlertSummary): string {

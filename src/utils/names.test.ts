@@ -1,4 +1,4 @@
-import { getFirstName, getInitials } from './names';
+import { getFirstName, getHeaderName, getInitials } from './names';
 
 test.each([
   ['Rose Whitfield', 'RW'],
@@ -11,6 +11,19 @@ test.each([
   expect(getInitials(name)).toBe(expected);
 });
 
-test('getFirstName ignores leading whitespace', () => {
-  expect(getFirstName('  Rose Whitfield')).toBe('Rose');
+test.each([
+  ['  Rose Whitfield', 'Rose'],
+  ['Dr. Patel', 'Dr. Patel'],
+  ['mrs Okafor', 'mrs Okafor'],
+  ['J. Smith', 'J. Smith'],
+  ['Drew Park', 'Drew'],
+])('getFirstName of "%s" is "%s"', (name, expected) => {
+  expect(getFirstName(name)).toBe(expected);
+});
+
+test.each([
+  ['Rose Whitfield', 'Rose Whitfield'],
+  ['Wilhelmina Featherstonehaugh', 'Wilhelmina'],
+])('getHeaderName of "%s" is "%s"', (name, expected) => {
+  expect(getHeaderName(name)).toBe(expected);
 });

@@ -2,12 +2,13 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useAcknowledgeAlert, useRequestBackup } from '../../hooks/useAlerts';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useCurrentUser } from '../../hooks/useSession';
-import { ApiError } from '../../services/api/ApiError';
+import { ApiError, getErrorStatus } from '../../services/api/ApiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import type { Schemas } from '../../services/api/types';
 import { getFirstName } from '../../utils/names';
@@ -20,6 +21,16 @@ function describeActionError(error: unknown): string {
   return handler?.id
     ? `${getFirstName(handler.name)} is already handling this.`
     : getErrorMessage(error);
+}
+
+function getAcknowledgeAllLabel(
+  isOpen: boolean,
+  otherOpenCount: number,
+): string {
+  if (!isOpen) return `Handle ${formatCount(otherOpenCount, 'more alert')}`;
+  return otherOpenCount === 1
+    ? 'Handle both'
+    : `Handle all ${otherOpenCount + 1}`;
 }
 
 function playHaptic(type: NotificationFeedbackType): void {
@@ -58,7 +69,11 @@ export function AlertActions({
       { otherAlertIds },
       {
         onSuccess: () => playHaptic(NotificationFeedbackType.Success),
-        onError: showFailure,
+        onError: error =>
+          // While the alert stays open, the footer shows the failure: a toast would cover the button.
+          isOpen && getErrorStatus(error) !== 409
+            ? playHaptic(NotificationFeedbackType.Error)
+            : showFailure(error),
       },
     );
   }
@@ -75,11 +90,7 @@ export function AlertActions({
     !isOffline && (
       <Button
         variant={isOpen ? 'text' : 'alert'}
-        label={
-          isOpen
-            ? `Handle all ${otherOpenCount + 1}`
-            : `Handle ${formatCount(otherOpenCount, 'more alert')}`
-        }
+        label={getAcknowledgeAllLabel(isOpen, otherOpenCount)}
         isDisabled={acknowledgement.isPending}
         onPress={() => acknowledgeAlerts(otherOpenAlertIds)}
       />
@@ -102,6 +113,12 @@ export function AlertActions({
       )}
       {isOpen ? (
         <>
+          {acknowledgement.isError && !isOffline && (
+            <Notice
+              tone="danger"
+              message={describeActionError(acknowledgement.error)}
+            />
+          )}
           <Button
             variant="alert"
             icon="hand-back-right"

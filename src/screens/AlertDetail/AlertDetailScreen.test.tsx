@@ -92,6 +92,16 @@ describe('an open alert', () => {
     ).toBeOnTheScreen();
   });
 
+  test('keeps a failed acknowledgement on screen above its button', async () => {
+    const { server } = await renderAlert();
+    server.refuse('post', '/alerts/{id}/ack', 429, 'rate_limited');
+
+    await userEvent.press(getButton('I’m handling this'));
+
+    expect(await screen.findByText(/^Too many/)).toBeOnTheScreen();
+    expect(getButton('I’m handling this')).toBeEnabled();
+  });
+
   test('disables its button when another member acknowledges', async () => {
     const { server } = await renderAlert();
     server.respond(
@@ -239,6 +249,12 @@ describe('an acknowledged alert', () => {
     expect(await screen.findByText('You asked for backup')).toBeOnTheScreen();
   });
 
+  test('is not labelled as being handled after its handler has left', async () => {
+    await renderAlert({ ...buildAcknowledgement(DANIEL), isHandlerGone: true });
+
+    expect(screen.getByText('No handler')).toBeOnTheScreen();
+  });
+
   test('does not claim that a handler who left is handling it', async () => {
     await renderAlert({ ...buildAcknowledgement(DANIEL), isHandlerGone: true });
 
@@ -305,7 +321,7 @@ describe('resolving', () => {
       type: 'alert:new',
       payload: buildAlertSummary({ id: 'alert-3' }),
     });
-    await screen.findByText('Handle all 2');
+    await screen.findByText('Handle both');
     respondWithChange(server, '/alerts/{id}/resolve', {
       status: 'resolved',
       resolver: ANNA,

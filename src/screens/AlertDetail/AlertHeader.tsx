@@ -15,8 +15,10 @@ import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../services/api/types';
 import { spacing, useTheme, type ColorName } from '../../theme';
 import {
-  alertGradients,
   alertStatusLabels,
+  getAlertGradient,
+  getAlertStatusIcon,
+  getAlertStatusLabel,
   getAlertTitle,
   getHandlerTitle,
 } from '../../utils/alerts';
@@ -123,7 +125,7 @@ export function AlertHeader({ alert, detail }: AlertHeaderProps) {
 
   return (
     <Gradient
-      name={alertGradients[alert.status]}
+      name={getAlertGradient(alert)}
       style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
     >
       {isFocused && <StatusBar style="light" />}
@@ -139,10 +141,8 @@ export function AlertHeader({ alert, detail }: AlertHeaderProps) {
         ) : (
           <Badge
             tone="onFill"
-            icon={
-              alert.status === 'resolved' ? 'check-circle' : 'account-check'
-            }
-            label={alertStatusLabels[alert.status]}
+            icon={getAlertStatusIcon(alert)}
+            label={getAlertStatusLabel(alert)}
           />
         )}
       </View>

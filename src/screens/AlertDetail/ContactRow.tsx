@@ -3,7 +3,6 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useExternalLinks } from '../../components/useExternalLinks';
 import type { Schemas } from '../../services/api/types';
-import { useTheme } from '../../theme';
 
 interface ContactRowProps {
   contact: Schemas['Contact'];
@@ -12,10 +11,10 @@ interface ContactRowProps {
 
 export function ContactRow({ contact, subtitle }: ContactRowProps) {
   const { callPhone } = useExternalLinks();
-  const { isLargeText } = useTheme();
+
   return (
     <Row
-      leading={!isLargeText && <Avatar name={contact.name} />}
+      avatar={<Avatar name={contact.name} />}
       title={contact.name}
       subtitle={subtitle}
       trailing={

@@ -77,7 +77,9 @@ export function QuickActions({
       <QuickAction
         icon="phone"
         label={
-          firstName.length > MAX_NAME_LENGTH ? 'Call' : `Call ${firstName}`
+          firstName.length > MAX_NAME_LENGTH
+            ? 'Call wearer'
+            : `Call ${firstName}`
         }
         accessibilityLabel={`Call ${firstName}`}
         onPress={() => callPhone(wearerPhone)}

@@ -1,25 +1,17 @@
 import { Button } from '../../components/Button';
-import { useToast } from '../../components/Toast';
-import { usePlatform } from '../../contexts/PlatformContext';
+import { useShareText } from '../../components/useShareText';
 import type { Schemas } from '../../services/api/types';
 import { buildShareText } from './describeAlert';
 
 export function ShareAlertButton({ alert }: { alert: Schemas['Alert'] }) {
-  const { dialogs } = usePlatform();
-  const showToast = useToast();
-
-  function shareAlert() {
-    dialogs
-      .shareText(buildShareText(alert))
-      .catch(() => showToast('Sharing didn’t open. Try again.', 'error'));
-  }
+  const shareText = useShareText();
 
   return (
     <Button
       variant="secondary"
       icon="share-variant-outline"
       label="Share as text"
-      onPress={shareAlert}
+      onPress={() => shareText(buildShareText(alert))}
     />
   );
 }

@@ -14,11 +14,13 @@ import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useTabBarLayout } from '../../components/useTabBarLayout';
 import { useAlertHistory } from '../../hooks/useAlerts';
 import { useRefreshCircle } from '../../hooks/useCircles';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../theme';
 import { alertStatusLabels } from '../../utils/alerts';
 import { getFirstName } from '../../utils/names';
+import { UNCHECKED_LABELS } from '../CareCircle/useAlertsFreshness';
 import { AlertRow } from './AlertRow';
 import { AlertStatsCard } from './AlertStatsCard';
 import { groupAlertsByMonth } from './groupAlertsByMonth';
@@ -38,6 +40,45 @@ const emptyTitles: Record<StatusFilter, string> = {
   acknowledged: 'Nothing is being handled',
   resolved: 'No resolved alerts',
 };
+
+interface EmptyHistoryProps {
+  wearerName: string;
+  filter: StatusFilter;
+  hasRefreshFailed: boolean;
+  onShowAll: () => void;
+}
+
+function EmptyHistory({
+  wearerName,
+  filter,
+  hasRefreshFailed,
+  onShowAll,
+}: EmptyHistoryProps) {
+  const isOffline = useIsOffline();
+  if (isOffline || hasRefreshFailed) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="neutral"
+        title={UNCHECKED_LABELS.unreachable}
+        message="This list was empty at the last update."
+      />
+    );
+  }
+  return filter === 'all' ? (
+    <EmptyState
+      icon="bell-check"
+      title={emptyTitles.all}
+      message={`When ${getFirstName(wearerName)} presses the button on the watch, it shows up here.`}
+    />
+  ) : (
+    <EmptyState
+      icon="filter-check"
+      title={emptyTitles[filter]}
+      action={{ label: 'Show all alerts', onPress: onShowAll }}
+    />
+  );
+}
 
 function HistoryFooter({
   query,
@@ -143,22 +184,11 @@ export function AlertHistory({ circle }: { circle: Schemas['Circle'] }) {
             skeleton={<SkeletonRows rowCount={6} />}
           >
             {() => (
-              <EmptyState
-                icon={filter === 'all' ? 'bell-check' : 'filter-check'}
-                title={emptyTitles[filter]}
-                message={
-                  filter === 'all'
-                    ? `When ${getFirstName(circle.name)} presses the button on the watch, it shows up here.`
-                    : undefined
-                }
-                action={
-                  filter === 'all'
-                    ? undefined
-                    : {
-                        label: 'Show all alerts',
-                        onPress: () => setFilter('all'),
-                      }
-                }
+              <EmptyHistory
+                wearerName={circle.name}
+                filter={filter}
+                hasRefreshFailed={query.isError}
+                onShowAll={() => setFilter('all')}
               />
             )}
           </QueryView>

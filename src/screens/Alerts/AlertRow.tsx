@@ -9,10 +9,10 @@ import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../services/api/types';
 import { createThemedStyles, radii } from '../../theme';
 import {
-  alertStatusLabels,
   alertTypeIcons,
   alertTypeLabels,
   formatWearerTime,
+  getAlertStatusLabel,
   getPersonLabel,
 } from '../../utils/alerts';
 import { getFirstName } from '../../utils/names';
@@ -25,13 +25,15 @@ const statusTones = {
   resolved: 'success',
 } as const;
 
-function getStatusBadge({
-  status,
-  outcome,
-}: Schemas['AlertSummary']): ComponentProps<typeof Badge> {
-  return outcome === 'false_alarm'
-    ? { label: 'False alarm', tone: 'neutral' }
-    : { label: alertStatusLabels[status], tone: statusTones[status] };
+function getStatusBadge(
+  alert: Schemas['AlertSummary'],
+): ComponentProps<typeof Badge> {
+  if (alert.outcome === 'false_alarm')
+    return { label: 'False alarm', tone: 'neutral' };
+  return {
+    label: getAlertStatusLabel(alert),
+    tone: alert.isHandlerGone ? 'warning' : statusTones[alert.status],
+  };
 }
 
 interface AlertRowProps {

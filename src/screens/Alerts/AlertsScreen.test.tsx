@@ -10,6 +10,7 @@ import {
 import {
   emitServerFrame,
   renderScreen,
+  setServerReachable,
 } from '../../../dev/testing/renderScreen';
 import type { Schemas } from '../../services/api/types';
 import { AlertsScreen } from './AlertsScreen';
@@ -82,6 +83,16 @@ test('shows the figures of the last 30 days', async () => {
   expect(await screen.findByText('48 sec')).toBeOnTheScreen();
   expect(screen.getByText('4')).toBeOnTheScreen();
   expect(screen.getByText('2')).toBeOnTheScreen();
+});
+
+test('an empty list is not presented as current while offline', async () => {
+  const server = createServer([]);
+  await renderScreen(AlertsScreen, { server });
+  await screen.findByText('No alerts yet');
+
+  await setServerReachable(server, false);
+
+  expect(screen.getByText('Can’t check now')).toBeOnTheScreen();
 });
 
 test('a filter requests its status', async () => {

@@ -4,7 +4,7 @@ import { Linking, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Text } from '../../components/Text';
-import { usePlatform } from '../../contexts/PlatformContext';
+import { useShareText } from '../../components/useShareText';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../services/api/types';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -19,9 +19,9 @@ import {
 type Invite = Schemas['Invite'];
 
 export function useInviteSharing(wearerName: string) {
-  const { dialogs } = usePlatform();
+  const shareText = useShareText();
   const shareInvite = (invite: Invite) =>
-    dialogs.shareText(buildInviteMessage(invite, wearerName));
+    shareText(buildInviteMessage(invite, wearerName));
   /** Falls back on the share sheet where no app sends text messages. */
   const textInvite = (invite: Invite) =>
     Linking.openURL(
@@ -80,7 +80,7 @@ export function InviteCodeCard({
           icon="share-variant"
           variant="secondary"
           size="compact"
-          onPress={() => void shareInvite(invite)}
+          onPress={() => shareInvite(invite)}
         />
       </ButtonRow>
     </>

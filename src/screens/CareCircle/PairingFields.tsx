@@ -51,13 +51,13 @@ export function PairingFields({
 }: {
   form: ReturnType<typeof usePairingForm>;
 }) {
-  const { isNarrow, isLargeText } = useTheme();
+  const { isCompact } = useTheme();
   const code = useWatch({ control, name: 'code' });
 
   return (
     <>
       <View style={styles.introduction}>
-        {!isNarrow && !isLargeText && (
+        {!isCompact && (
           <WatchIllustration
             height={176}
             face={{ kind: 'code', code: code.padEnd(PAIRING_CODE_LENGTH, '•') }}

@@ -25,6 +25,8 @@ export function formatInviteCode(code: string): string {
 }
 
 export function formatInviteTarget({ channel, target }: Invite): string {
+  // Deleting an account erases its address from the invites to it.
+  if (!target) return 'Unnamed contact';
   return channel === 'phone' ? formatPhone(target) : target;
 }
 

@@ -14,7 +14,7 @@ export function getMemberStatus(
   now: Date,
   isSelf: boolean,
 ): MemberStatus {
-  const advise = (instruction: string) =>
+  const formatAdvice = (instruction: string) =>
     isSelf
       ? `Please ${instruction}.`
       : `Ask ${getFirstName(name)} to ${instruction}.`;
@@ -27,26 +27,26 @@ export function getMemberStatus(
     case 'may_be_silent':
       return {
         label: 'May be silent',
-        advice: advise(
+        advice: formatAdvice(
           'keep the ringer on, and let Kinbell through Do Not Disturb',
         ),
       };
     case 'device_inactive':
       return {
         label: `Last seen ${formatDate(reachability.lastSeenAt ?? now, now)}`,
-        advice: advise('open Kinbell and send a test alert from Profile'),
+        advice: formatAdvice('open Kinbell and send a test alert from Profile'),
       };
     case 'notifications_off':
       return {
         label: 'Notifications off',
-        advice: advise(
+        advice: formatAdvice(
           'allow notifications for Kinbell in the phone’s settings',
         ),
       };
     case 'no_device':
       return {
         label: 'Not signed in on a phone',
-        advice: advise('sign in to Kinbell and allow notifications'),
+        advice: formatAdvice('sign in to Kinbell and allow notifications'),
       };
     case 'no_alerts_right':
       return { label: 'Doesn’t get alerts' };

@@ -6,10 +6,9 @@ import { BackHeader } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
-import { useToast } from '../../components/Toast';
+import { useCloseEditor } from '../../components/useCloseEditor';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import { useChangePassword } from '../../hooks/useAccount';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
-import type { RootScreenProps } from '../../navigation/types';
 import {
   CurrentPasswordField,
   NewPasswordField,
@@ -18,17 +17,13 @@ import {
   currentPasswordSchema,
   newPasswordSchema,
 } from '../Account/passwordSchemas';
-import { useFieldErrors } from '../Account/useFieldErrors';
 
 const changePasswordSchema = z.object({
   currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,
 });
 
-export function ChangePasswordScreen({
-  navigation,
-}: RootScreenProps<'ChangePassword'>) {
-  const showToast = useToast();
+export function ChangePasswordScreen() {
   const form = useForm({
     resolver: zodResolver(changePasswordSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -37,15 +32,11 @@ export function ChangePasswordScreen({
   const formError = useFieldErrors(form, changePassword.error, {
     wrong_password: 'currentPassword',
   });
-  const allowLeave = useDiscardPrompt(form.formState.isDirty);
+  const closeEditor = useCloseEditor(form.formState.isDirty);
 
   const savePassword = form.handleSubmit(passwords =>
     changePassword.mutate(passwords, {
-      onSuccess: () => {
-        showToast('Password changed.');
-        allowLeave();
-        navigation.goBack();
-      },
+      onSuccess: () => closeEditor('Password changed.'),
     }),
   );
 

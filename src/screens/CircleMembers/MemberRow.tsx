@@ -20,7 +20,7 @@ export function MemberRow({
 
   return (
     <Row
-      leading={<Avatar name={member.name} />}
+      avatar={<Avatar name={member.name} />}
       title={isSelf ? `${member.name} (you)` : member.name}
       subtitle={status.label}
       subtitleColor={status.advice ? 'warning' : 'textSecondary'}

@@ -6,18 +6,19 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useCircleSelection } from '../../contexts/SelectedCircleContext';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../services/api/types';
 import { spacing, useTheme } from '../../theme';
 import { getFirstName } from '../../utils/names';
+import { useAlertsFreshness } from '../CareCircle/useAlertsFreshness';
 import { getCircleStatus } from './circleStatus';
 
 export function CircleRow({ circle }: { circle: Schemas['Circle'] }) {
   const navigation = useNavigation();
-  const { isLargeText, isNarrow } = useTheme();
+  const { isCompact } = useTheme();
   const { selectedCircle, selectCircle } = useCircleSelection();
-  const status = getCircleStatus(circle, useNow(), useIsOffline());
+  const now = useNow();
+  const status = getCircleStatus(circle, now, useAlertsFreshness(now));
 
   const openCircle = () => {
     selectCircle(circle.id);
@@ -27,9 +28,7 @@ export function CircleRow({ circle }: { circle: Schemas['Circle'] }) {
   return (
     <View style={styles.row}>
       <Touchable onPress={openCircle} style={styles.summary}>
-        {!isLargeText && !isNarrow && (
-          <Avatar name={circle.name} size={48} isWearer />
-        )}
+        {!isCompact && <Avatar name={circle.name} size={48} isWearer />}
         <View style={styles.texts}>
           <Text variant="header" maxScale={1.5}>
             {circle.name}

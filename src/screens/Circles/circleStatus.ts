@@ -2,6 +2,10 @@ import type { Schemas } from '../../services/api/types';
 import type { ColorName } from '../../theme';
 import { getFirstName } from '../../utils/names';
 import { isWatchOffline } from '../../utils/watchState';
+import {
+  UNCHECKED_LABELS,
+  type Freshness,
+} from '../CareCircle/useAlertsFreshness';
 
 interface CircleStatus {
   label: string;
@@ -12,7 +16,7 @@ interface CircleStatus {
 export function getCircleStatus(
   circle: Schemas['Circle'],
   now: Date,
-  isOffline: boolean,
+  freshness: Freshness,
 ): CircleStatus {
   const [alert] = circle.activeAlerts;
   if (alert?.status === 'open') {
@@ -29,8 +33,8 @@ export function getCircleStatus(
         }
       : { label: 'An alert needs someone', color: 'warning' };
   }
-  if (isOffline) {
-    return { label: 'Can’t check now', color: 'textSecondary' };
+  if (freshness !== 'current') {
+    return { label: UNCHECKED_LABELS[freshness], color: 'textSecondary' };
   }
   if (!circle.hasWatch) {
     return { label: 'No watch', color: 'warning' };

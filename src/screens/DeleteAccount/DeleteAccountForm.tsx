@@ -5,12 +5,12 @@ import { FormField } from '../../components/FormField';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SubmitButton } from '../../components/SubmitButton';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useDeleteAccount } from '../../hooks/useAccount';
 import { getErrorCode } from '../../services/api/ApiError';
 import { CurrentPasswordField } from '../Account/AccountFields';
 import { currentPasswordSchema } from '../Account/passwordSchemas';
-import { useFieldErrors } from '../Account/useFieldErrors';
 
 const deleteAccountSchema = z.object({ password: currentPasswordSchema });
 

@@ -23,7 +23,7 @@ export function LastAdminCircles({
       {circles.map(({ id: wearerId, name }) => (
         <RowGroup key={wearerId}>
           <Row
-            leading={<Avatar name={name} isWearer />}
+            avatar={<Avatar name={name} isWearer />}
             title={name}
             subtitle="Needs a new admin"
           />

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormField } from '../../components/FormField';
@@ -7,8 +6,8 @@ import { BackHeader } from '../../components/Header';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useCloseEditor } from '../../components/useCloseEditor';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import {
   useLiveEmergencyInfo,
   useUpdateEmergencyInfo,
@@ -18,7 +17,6 @@ import type { Schemas } from '../../services/api/types';
 import { getFirstName } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
 import { CircleGate } from '../CareCircle/CircleGate';
-import { markRefusedFields } from '../../utils/markRefusedFields';
 import { SubmitButton } from '../../components/SubmitButton';
 import { emergencyInfoSchema, MAX_LENGTHS } from './emergencyInfoSchema';
 
@@ -65,8 +63,6 @@ function EmergencyInfoForm({
   info: { defaultEmergencyNumber, ...info },
   header,
 }: EmergencyInfoFormProps) {
-  const navigation = useNavigation();
-  const showToast = useToast();
   const updateInfo = useUpdateEmergencyInfo(circle.id);
   const form = useForm({
     resolver: zodResolver(emergencyInfoSchema),
@@ -79,16 +75,12 @@ function EmergencyInfoForm({
           : formatPhone(info.emergencyNumber),
     },
   });
-  const allowLeave = useDiscardPrompt(form.formState.isDirty);
+  const formError = useFieldErrors(form, updateInfo.error);
+  const closeEditor = useCloseEditor(form.formState.isDirty);
 
   const saveInfo = form.handleSubmit(body =>
     updateInfo.mutate(body, {
-      onSuccess: () => {
-        showToast('Emergency info saved.');
-        allowLeave();
-        navigation.goBack();
-      },
-      onError: error => markRefusedFields(form, error),
+      onSuccess: () => closeEditor('Emergency info saved.'),
     }),
   );
 
@@ -108,7 +100,7 @@ function EmergencyInfoForm({
           label="Save"
           onPress={saveInfo}
           isBusy={updateInfo.isPending}
-          error={updateInfo.error}
+          error={formError}
         />
       }
     >

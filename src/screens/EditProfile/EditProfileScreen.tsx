@@ -8,38 +8,29 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
-import { useToast } from '../../components/Toast';
+import { useCloseEditor } from '../../components/useCloseEditor';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import { useUpdateProfile } from '../../hooks/useAccount';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useCurrentUser } from '../../hooks/useSession';
-import type { RootScreenProps } from '../../navigation/types';
 import { maskPhoneInput } from '../../utils/phone';
 import { nameSchema, phoneSchema } from '../../utils/validation';
 import { NameField } from '../Account/AccountFields';
-import { useFieldErrors } from '../Account/useFieldErrors';
 
 const profileSchema = z.object({ name: nameSchema, phone: phoneSchema });
 
-export function EditProfileScreen({
-  navigation,
-}: RootScreenProps<'EditProfile'>) {
+export function EditProfileScreen() {
   const user = useCurrentUser();
-  const showToast = useToast();
   const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { name: user.name, phone: maskPhoneInput(user.phone) },
   });
   const updateProfile = useUpdateProfile();
   const formError = useFieldErrors(form, updateProfile.error);
-  const allowLeave = useDiscardPrompt(form.formState.isDirty);
+  const closeEditor = useCloseEditor(form.formState.isDirty);
 
   const saveProfile = form.handleSubmit(profile =>
     updateProfile.mutate(profile, {
-      onSuccess: () => {
-        showToast('Profile saved.');
-        allowLeave();
-        navigation.goBack();
-      },
+      onSuccess: () => closeEditor('Profile saved.'),
     }),
   );
 

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
+import { useCloseEditor } from '../../components/useCloseEditor';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import { useUpdateCircle } from '../../hooks/useCircleMutations';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Schemas } from '../../services/api/types';
 import { CircleGate } from '../CareCircle/CircleGate';
-import { markRefusedFields } from '../../utils/markRefusedFields';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useWearerForm, WearerFields } from '../CareCircle/WearerFields';
 
@@ -26,20 +24,14 @@ export function EditWearerScreen({ route }: RootScreenProps<'EditWearer'>) {
 }
 
 function EditWearer({ circle }: { circle: Schemas['Circle'] }) {
-  const navigation = useNavigation();
-  const showToast = useToast();
   const form = useWearerForm(circle);
   const updateCircle = useUpdateCircle(circle.id);
-  const allowLeave = useDiscardPrompt(form.formState.isDirty);
+  const formError = useFieldErrors(form, updateCircle.error);
+  const closeEditor = useCloseEditor(form.formState.isDirty);
 
   const saveDetails = form.handleSubmit(details =>
     updateCircle.mutate(details, {
-      onSuccess: () => {
-        showToast('Details saved.');
-        allowLeave();
-        navigation.goBack();
-      },
-      onError: error => markRefusedFields(form, error),
+      onSuccess: () => closeEditor('Details saved.'),
     }),
   );
 
@@ -53,7 +45,7 @@ function EditWearer({ circle }: { circle: Schemas['Circle'] }) {
           label="Save"
           onPress={saveDetails}
           isBusy={updateCircle.isPending}
-          error={updateCircle.error}
+          error={formError}
         />
       }
     >

@@ -10,12 +10,12 @@ import { StateIllustration } from '../../components/StateIllustration';
 import { EmptyState } from '../../components/StateViews';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import { useRequestPasswordReset } from '../../hooks/useAccount';
 import type { RootScreenProps } from '../../navigation/types';
 import { useTheme } from '../../theme';
 import { emailSchema } from '../../utils/validation';
 import { EmailField } from '../Account/AccountFields';
-import { useFieldErrors } from '../Account/useFieldErrors';
 
 const resetSchema = z.object({ email: emailSchema });
 
@@ -23,7 +23,7 @@ export function ForgotPasswordScreen({
   navigation,
   route,
 }: RootScreenProps<'ForgotPassword'>) {
-  const { isNarrow, isLargeText } = useTheme();
+  const { isCompact } = useTheme();
   const form = useForm({
     resolver: zodResolver(resetSchema),
     defaultValues: { email: route.params?.email ?? '' },
@@ -63,7 +63,7 @@ export function ForgotPasswordScreen({
 
   return (
     <Screen backdrop="washed" header={header}>
-      {!isNarrow && !isLargeText && (
+      {!isCompact && (
         <View style={styles.illustration}>
           <StateIllustration icon="lock-reset" tone="primary" />
         </View>

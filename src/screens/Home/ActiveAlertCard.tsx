@@ -10,8 +10,8 @@ import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../services/api/types';
 import { radii, shadows, spacing, useTheme } from '../../theme';
 import {
-  alertGradients,
   formatPressAge,
+  getAlertGradient,
   getAlertTitle,
   getHandlerTitle,
 } from '../../utils/alerts';
@@ -37,7 +37,7 @@ export function ActiveAlertCard({
 
   return (
     <Gradient
-      name={alertGradients[alert.status]}
+      name={getAlertGradient(alert)}
       testID="active-alert-card"
       style={[styles.card, isOpen && styles.openCard]}
     >

@@ -8,7 +8,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { useCircleSummary } from '../../hooks/useCircleSummary';
 import type { Schemas } from '../../services/api/types';
-import { createThemedStyles, spacing, useTheme } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
 import { getReachabilitySummary } from '../../utils/reachability';
 
@@ -16,7 +16,7 @@ import { getReachabilitySummary } from '../../utils/reachability';
 export function CircleCard({ circle }: { circle: Schemas['Circle'] }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+
   const { data: members } = useCircleSummary(
     circle.id,
     summary => summary.members,
@@ -39,11 +39,7 @@ export function CircleCard({ circle }: { circle: Schemas['Circle'] }) {
   return (
     <RowGroup>
       <Row
-        leading={
-          !isLargeText && (
-            <AvatarStack names={members.map(member => member.name)} />
-          )
-        }
+        avatar={<AvatarStack names={members.map(member => member.name)} />}
         title="Circle members"
         subtitle={reachability.title}
         onPress={() => navigation.navigate('CircleMembers', params)}

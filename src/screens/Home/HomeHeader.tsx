@@ -9,15 +9,12 @@ import { Touchable } from '../../components/Touchable';
 import { useExternalLinks } from '../../components/useExternalLinks';
 import type { Schemas } from '../../services/api/types';
 import { sizes, spacing, useTheme } from '../../theme';
-import { getFirstName } from '../../utils/names';
-
-/** A longer name is shortened to the first name, not cut off. */
-const MAX_FULL_NAME_LENGTH = 22;
+import { getFirstName, getHeaderName } from '../../utils/names';
 
 export function HomeHeader({ circle }: { circle: Schemas['Circle'] }) {
   const navigation = useNavigation();
   const { callPhone } = useExternalLinks();
-  const { isNarrow, isLargeText } = useTheme();
+  const { isCompact } = useTheme();
 
   return (
     <View style={styles.header}>
@@ -26,9 +23,7 @@ export function HomeHeader({ circle }: { circle: Schemas['Circle'] }) {
         onPress={() => navigation.navigate('Circles')}
         style={styles.wearer}
       >
-        {!isNarrow && !isLargeText && (
-          <Avatar name={circle.name} size={48} isWearer />
-        )}
+        {!isCompact && <Avatar name={circle.name} size={48} isWearer />}
         <View style={styles.shrink}>
           <Text variant="secondary" color="textSecondary" maxScale={1.3}>
             Care Circle
@@ -42,9 +37,7 @@ export function HomeHeader({ circle }: { circle: Schemas['Circle'] }) {
               numberOfLines={2}
               style={styles.shrink}
             >
-              {circle.name.length > MAX_FULL_NAME_LENGTH
-                ? getFirstName(circle.name)
-                : circle.name}
+              {getHeaderName(circle.name)}
             </Text>
             <Icon name="chevron-down" color="primary" />
           </View>

@@ -57,6 +57,14 @@ test('loads the whole screen with one request', async () => {
   expect(server.getRequests('get', SUMMARY_PATH)).toHaveLength(1);
 });
 
+test('the status card opens Vitals', async () => {
+  const { navigationActions } = await renderHome();
+
+  await userEvent.press(screen.getByText('No open alerts'));
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'Vitals' } }]);
+});
+
 test('a vitals event re-renders only the vitals tile', async () => {
   const headerSpy = jest.spyOn(homeHeaderModule, 'HomeHeader');
   const tileSpy = jest.spyOn(tileModule, 'Tile');

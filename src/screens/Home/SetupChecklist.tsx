@@ -5,14 +5,11 @@ import { View } from 'react-native';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
 import { useCircleSummary } from '../../hooks/useCircleSummary';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useTestAlert } from '../../hooks/useTestAlert';
-import { getErrorMessage } from '../../services/api/errorMessages';
 import type { Schemas } from '../../services/api/types';
 import { createThemedStyles, radii, spacing } from '../../theme';
+import { useTestAlertButton } from '../CareCircle/useTestAlertButton';
 
 type SetupStep = ComponentProps<typeof Row> & { isDone: boolean };
 
@@ -20,9 +17,7 @@ type SetupStep = ComponentProps<typeof Row> & { isDone: boolean };
 export function SetupChecklist({ circle }: { circle: Schemas['Circle'] }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const isOffline = useIsOffline();
-  const testAlert = useTestAlert();
+  const testAlertButton = useTestAlertButton();
   const { permission, enableNotifications } = useNotificationPermission();
   const { data: setup } = useCircleSummary(circle.id, summary => summary.setup);
 
@@ -58,17 +53,11 @@ export function SetupChecklist({ circle }: { circle: Schemas['Circle'] }) {
     },
     {
       isDone: setup.hasSentTestAlert,
-      icon: 'bell-ring-outline',
       title: 'Send a test alert',
-      subtitle: isOffline ? 'Needs a connection' : 'Only you will get it',
-      isBusy: testAlert.isPending,
-      isDisabled: isOffline,
-      onPress: () =>
-        testAlert.mutate(undefined, {
-          onSuccess: () =>
-            showToast('Test alert sent. It should arrive in a moment.'),
-          onError: error => showToast(getErrorMessage(error), 'error'),
-        }),
+      subtitle: testAlertButton.isDisabled
+        ? 'Needs a connection'
+        : 'Only you will get it',
+      ...testAlertButton,
     },
   ];
   const remainingSteps = steps.filter(step => !step.isDone);

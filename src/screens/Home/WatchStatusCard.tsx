@@ -2,24 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button';
 import { StatusCard } from '../../components/StatusCard';
-import { useCircles } from '../../hooks/useCircles';
+import { Touchable } from '../../components/Touchable';
 import { useCircleSummary } from '../../hooks/useCircleSummary';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../services/api/types';
-import { toServerTime } from '../../services/serverClock';
-import { describeWatchStatus, type Freshness } from './describeWatchStatus';
-
-/** A cached list older than this is not trusted while its refetch runs, as after a cold start. */
-const MAX_UNCHECKED_AGE_MS = 60_000;
-
-function useAlertsFreshness(now: Date): Freshness {
-  const isOffline = useIsOffline();
-  const { isError, isFetching, dataUpdatedAt } = useCircles();
-  if (isOffline || isError) return 'unreachable';
-  const ageMs = now.getTime() - toServerTime(dataUpdatedAt).getTime();
-  return isFetching && ageMs > MAX_UNCHECKED_AGE_MS ? 'checking' : 'current';
-}
+import { useAlertsFreshness } from '../CareCircle/useAlertsFreshness';
+import { describeWatchStatus } from './describeWatchStatus';
 
 export function WatchStatusCard({ circle }: { circle: Schemas['Circle'] }) {
   const navigation = useNavigation();
@@ -30,9 +18,22 @@ export function WatchStatusCard({ circle }: { circle: Schemas['Circle'] }) {
     summary => summary.vitals,
   );
 
+  const card = (
+    <StatusCard {...describeWatchStatus(circle, vitals, freshness, now)} />
+  );
+
   return (
     <>
-      <StatusCard {...describeWatchStatus(circle, vitals, freshness, now)} />
+      {circle.hasWatch && circle.rights.vitals ? (
+        <Touchable
+          accessibilityHint="Opens the watch vitals"
+          onPress={() => navigation.navigate('Vitals')}
+        >
+          {card}
+        </Touchable>
+      ) : (
+        card
+      )}
       {!circle.hasWatch && circle.role === 'admin' && (
         <Button
           label="Pair a watch"

@@ -1,8 +1,8 @@
 import type { Schemas } from '../../services/api/types';
 import type { UnsentMessage } from '../../services/messages/OutgoingStore';
 import {
-  alertGradients,
-  alertStatusLabels,
+  getAlertGradient,
+  getAlertStatusLabel,
   getPersonLabel,
 } from '../../utils/alerts';
 import { formatAccuracy, formatFixSource } from '../../utils/location';
@@ -186,10 +186,9 @@ export function describeAlertTile(
   if (alert.status !== 'resolved') {
     return {
       icon: 'bell-ring',
-      value:
-        alert.status === 'open' ? 'Open now' : alertStatusLabels.acknowledged,
+      value: alert.status === 'open' ? 'Open now' : getAlertStatusLabel(alert),
       caption: `Pressed ${formatClockTime(alert.pressedAt)}`,
-      gradient: alertGradients[alert.status],
+      gradient: getAlertGradient(alert),
     };
   }
   const resolution = alert.resolver

@@ -3,9 +3,10 @@ import type { Schemas } from '../../services/api/types';
 import { getFirstName } from '../../utils/names';
 import { formatRelativeTime } from '../../utils/time';
 import { getWatchFace, isWatchOffline } from '../../utils/watchState';
-
-/** Whether the app knows that the circle's list of unresolved alerts is current. */
-export type Freshness = 'current' | 'checking' | 'unreachable';
+import {
+  UNCHECKED_LABELS,
+  type Freshness,
+} from '../CareCircle/useAlertsFreshness';
 
 /** The content of Home's top card while no alert is unresolved. `vitals` is null without the vitals right. */
 export function describeWatchStatus(
@@ -26,7 +27,9 @@ export function describeWatchStatus(
       face,
       badge: 'Last known',
       badgeDotColor: 'signalUnknown',
-      title: freshness === 'checking' ? 'Checking…' : 'Can’t check now',
+      // A check is brief, so only a failed one changes the color.
+      gradient: freshness === 'checking' ? 'status' : 'inactive',
+      title: UNCHECKED_LABELS[freshness],
       subtitle: checkInAge
         ? `Last check-in ${checkInAge}`
         : 'Waiting for a connection',
@@ -48,7 +51,7 @@ export function describeWatchStatus(
           face,
           badge: 'Watch paired',
           title: 'No open alerts',
-          subtitle: `You’re told if ${firstName} presses the button`,
+          subtitle: `Alerts from ${firstName}’s watch show here`,
         }
       : {
           face,

@@ -30,7 +30,7 @@ export function InviteScreen({ route }: RootScreenProps<'Invite'>) {
 
 function Invite({ circle }: { circle: Schemas['Circle'] }) {
   const navigation = useNavigation();
-  const { isNarrow, isLargeText } = useTheme();
+  const { isCompact } = useTheme();
   const { textInvite } = useInviteSharing(circle.name);
   const [invite, setInvite] = useState<Schemas['Invite']>();
   const header = <BackHeader title={TITLE} subtitle={circle.name} />;
@@ -75,7 +75,7 @@ function Invite({ circle }: { circle: Schemas['Circle'] }) {
         </>
       }
     >
-      {isNarrow || isLargeText ? (
+      {isCompact ? (
         <Notice tone="success" {...outcome} />
       ) : (
         <EmptyState tone="success" {...outcome} />

@@ -29,7 +29,7 @@ export function FixDetails({ fix, wearerName, now }: FixDetailsProps) {
         {!isLargeText && <Avatar name={wearerName} size={48} isWearer />}
         <View style={styles.texts}>
           <Text role="heading" variant="header">
-            Updated {formatRelativeTime(fix.takenAt, now)}
+            Located {formatRelativeTime(fix.takenAt, now)}
           </Text>
           <Text selectable variant="secondary" color="textSecondary">
             {formatCoordinates(fix)}

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -38,7 +39,7 @@ export function LocationMap({
   offlineBar,
 }: LocationMapProps) {
   const styles = useStyles();
-  const { isNarrow } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const insets = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
   const hasMap = Boolean(usePlatform().MapView);
@@ -60,6 +61,12 @@ export function LocationMap({
         bottomInset={clearance + panelHeight}
         style={StyleSheet.absoluteFill}
       />
+      {hasMap && (
+        <LinearGradient
+          colors={[colors.scrim, 'transparent']}
+          style={[styles.statusBarShade, { height: insets.top * 1.6 }]}
+        />
+      )}
       <View style={[styles.topBar, { marginTop: insets.top + spacing.md }]}>
         <View style={styles.offlineBar}>{offlineBar}</View>
         {hasMap && (
@@ -101,6 +108,14 @@ const useStyles = createThemedStyles(({ colors, isNarrow }) => ({
     flex: 1,
     justifyContent: 'space-between',
     backgroundColor: colors.background,
+  },
+  // Keeps the white status bar legible over bright imagery.
+  statusBarShade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
   },
   topBar: {
     flexDirection: 'row',

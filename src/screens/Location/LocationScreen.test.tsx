@@ -72,7 +72,7 @@ afterEach(() => {
 test('shows the fix on the map and as text', async () => {
   await renderLocation();
 
-  expect(await screen.findByText('Updated 3 min ago')).toBeOnTheScreen();
+  expect(await screen.findByText('Located 3 min ago')).toBeOnTheScreen();
   expect(screen.getByText('41.87811, -87.62980')).toBeOnTheScreen();
   expect(screen.getByText('GPS')).toBeOnTheScreen();
   expect(screen.getByText('Within 8 m')).toBeOnTheScreen();
@@ -91,7 +91,7 @@ test('replaces "No location yet" with the first fix', async () => {
   server.respond('get', LOCATION_PATH, buildLocation({ fix }));
   await emitServerFrame({ type: 'fix:new', payload: WEARER });
 
-  expect(await screen.findByText('Updated just now')).toBeOnTheScreen();
+  expect(await screen.findByText('Located just now')).toBeOnTheScreen();
   expect(screen.getByText('Wi-Fi')).toBeOnTheScreen();
 });
 
@@ -100,7 +100,7 @@ test('labels the fix stale by itself at 31 minutes', async () => {
   await renderLocation(
     buildLocation({ fix: buildFix({ takenAt: getMinutesAgo(29) }) }),
   );
-  await screen.findByText('Updated 29 min ago');
+  await screen.findByText('Located 29 min ago');
   expect(screen.queryByText('stale')).toBeNull();
 
   await advanceFakeTime(120);
@@ -185,7 +185,7 @@ test('says after 90 seconds that the watch did not respond', async () => {
 
 test('keeps the fix and Directions while offline, and blocks Locate now', async () => {
   const { server } = await renderLocation();
-  await screen.findByText('Updated 3 min ago');
+  await screen.findByText('Located 3 min ago');
 
   await setServerReachable(server, false);
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
@@ -24,12 +25,12 @@ const INPUT_MAX_HEIGHT = 132;
 const INLINE_COUNTER_MAX_LENGTH = 36;
 
 function getDisabledReason(circle: Schemas['Circle']): string | undefined {
-  const actor = circle.role === 'admin' ? 'You' : 'An admin';
+  const isAdmin = circle.role === 'admin';
   if (!circle.hasWatch) {
-    return `There’s no watch to send to. ${actor} can connect one in the circle’s settings.`;
+    return `There’s no watch to send to.${isAdmin ? '' : ' An admin can pair one.'}`;
   }
   if (!circle.watchRights.receiveMessages) {
-    return `Messages are turned off for this watch. ${actor} can turn them on in the circle’s settings.`;
+    return `Messages are turned off for this watch.${isAdmin ? '' : ' An admin can turn them on.'}`;
   }
   return undefined;
 }
@@ -42,6 +43,7 @@ interface ComposerProps {
 export function Composer({ circle, onSend }: ComposerProps) {
   const styles = useStyles();
   const { colors, isDark, isLargeText } = useTheme();
+  const navigation = useNavigation();
   const queue = useMessageQueue();
   const draft = useDraft(circle.id);
   const [isFocused, setIsFocused] = useState(false);
@@ -51,6 +53,14 @@ export function Composer({ circle, onSend }: ComposerProps) {
 
   const isStacked =
     draft.length > INLINE_COUNTER_MAX_LENGTH / (isLargeText ? 3 : 1);
+
+  const adminAction = {
+    label: circle.hasWatch ? 'Turn on' : 'Pair a watch',
+    onPress: () =>
+      navigation.navigate(circle.hasWatch ? 'WearerDetails' : 'ReplaceWatch', {
+        wearerId: circle.id,
+      }),
+  };
 
   function sendDraft() {
     queue.sendDraft(circle.id);
@@ -64,6 +74,7 @@ export function Composer({ circle, onSend }: ComposerProps) {
           tone="neutral"
           icon="message-off-outline"
           message={disabledReason}
+          action={circle.role === 'admin' ? adminAction : undefined}
         />
       )}
       <View style={styles.row}>

@@ -199,6 +199,22 @@ describe('send box', () => {
     expect(screen.getByLabelText('Message')).toBeDisabled();
   });
 
+  it('leads an admin to the watch rights while messages are turned off', async () => {
+    const watchRights = {
+      ...buildCircle().watchRights,
+      receiveMessages: false,
+    };
+    const { navigationActions } = await renderThread(createServer(), {
+      circles: [buildCircle({ watchRights })],
+    });
+
+    await pressControl('Turn on');
+
+    expect(navigationActions).toMatchObject([
+      { payload: { name: 'WearerDetails' } },
+    ]);
+  });
+
   it('restores the draft and a waiting message after a restart', async () => {
     const { server } = await renderThread();
     await setServerReachable(server, false);

@@ -11,7 +11,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../services/api/types';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
-import { getFirstName } from '../../utils/names';
+import { getFirstName, getHeaderName } from '../../utils/names';
 import { isWatchOffline } from '../../utils/watchState';
 
 const MAX_TEXT_SCALE = 1.4;
@@ -46,7 +46,7 @@ function WatchState({ circle }: CircleProps) {
 
 export function ThreadHeader({ circle }: CircleProps) {
   const styles = useStyles();
-  const { isLargeText, isNarrow } = useTheme();
+  const { isCompact } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const { callPhone } = useExternalLinks();
@@ -59,7 +59,7 @@ export function ThreadHeader({ circle }: CircleProps) {
         label="Back"
         onPress={() => navigation.goBack()}
       />
-      {!isLargeText && !isNarrow && <Avatar name={circle.name} isWearer />}
+      {!isCompact && <Avatar name={circle.name} isWearer />}
       <View style={styles.texts}>
         <Text
           role="heading"
@@ -67,7 +67,7 @@ export function ThreadHeader({ circle }: CircleProps) {
           maxScale={MAX_TEXT_SCALE}
           numberOfLines={2}
         >
-          {circle.name}
+          {getHeaderName(circle.name)}
         </Text>
         <WatchState circle={circle} />
       </View>

@@ -4,13 +4,12 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/StateViews';
-import { useToast } from '../../components/Toast';
 import { useCircleSelection } from '../../contexts/SelectedCircleContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useTestAlert } from '../../hooks/useTestAlert';
 import { getFirstName } from '../../utils/names';
 import { useAction } from '../../hooks/useAction';
+import { useTestAlertButton } from '../CareCircle/useTestAlertButton';
 
 export function NotificationPermissionScreen() {
   const { permission } = useNotificationPermission();
@@ -74,29 +73,15 @@ function RequestView() {
 
 function GrantedView() {
   const navigation = useNavigation();
-  const runAction = useAction();
-  const showToast = useToast();
   const isOffline = useIsOffline();
-  const testAlert = useTestAlert();
-
-  const sendTestAlert = async () => {
-    await testAlert.mutateAsync();
-    showToast('Test alert sent. Only you get it.');
-  };
+  const testAlertButton = useTestAlertButton();
 
   return (
     <Screen
       backdrop="washed"
       footer={
         <>
-          <Button
-            label="Send me a test alert"
-            icon="bell-ring-outline"
-
-            isBusy={testAlert.isPending}
-            isDisabled={isOffline}
-            onPress={() => runAction(sendTestAlert)}
-          />
+          <Button label="Send me a test alert" {...testAlertButton} />
           <Button
             label="Done"
             variant="text"

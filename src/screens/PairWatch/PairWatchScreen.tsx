@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import {
   useCreateCircle,
   useVerifyPairing,
@@ -13,7 +14,6 @@ import type { RootScreenProps } from '../../navigation/types';
 import { getErrorCode, type ApiErrorCode } from '../../services/api/ApiError';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../theme';
-import { markRefusedFields } from '../../utils/markRefusedFields';
 import { PairingFields, usePairingForm } from '../CareCircle/PairingFields';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useEnterCircle } from '../CareCircle/useEnterCircle';
@@ -32,6 +32,7 @@ export function PairWatchScreen({ navigation }: RootScreenProps<'PairWatch'>) {
   const wearerForm = useWearerForm();
   const verifyPairing = useVerifyPairing();
   const createCircle = useCreateCircle();
+  const wearerError = useFieldErrors(wearerForm, createCircle.error);
   const enterCircle = useEnterCircle();
   // Set once the server has verified them, which starts step 2.
   const [credentials, setCredentials] =
@@ -57,10 +58,10 @@ export function PairWatchScreen({ navigation }: RootScreenProps<'PairWatch'>) {
         {
           onSuccess: circle => enterCircle(circle.id),
           // The code can expire while the details are typed; those are kept.
-          onError: error =>
-            WATCH_ERROR_CODES.includes(getErrorCode(error))
-              ? setCredentials(undefined)
-              : markRefusedFields(wearerForm, error),
+          onError: error => {
+            if (WATCH_ERROR_CODES.includes(getErrorCode(error)))
+              setCredentials(undefined);
+          },
         },
       ),
     );
@@ -94,7 +95,7 @@ export function PairWatchScreen({ navigation }: RootScreenProps<'PairWatch'>) {
           label="Pair watch"
           onPress={pairWatch(credentials)}
           isBusy={createCircle.isPending}
-          error={createCircle.error}
+          error={wearerError}
         />
       }
     >

@@ -49,10 +49,10 @@ function DateRange({
   onSelect,
 }: DateStripProps & { firstDate: string }) {
   const styles = useStyles();
-  const { isNarrow, isLargeText } = useTheme();
+  const { isCompact } = useTheme();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const visibleCount = isNarrow || isLargeText ? 5 : 7;
+  const visibleCount = isCompact ? 5 : 7;
   const cellInterval =
     (useWindowDimensions().width - 2 * spacing.screen + CELL_GAP) /
     visibleCount;

@@ -36,7 +36,7 @@ export function OccurrenceRow({
   onPress,
 }: OccurrenceRowProps) {
   const styles = useStyles();
-  const { isLargeText, isNarrow } = useTheme();
+  const { isCompact } = useTheme();
   const { title, note, repeat, doneTime, isTaskDeleted } = occurrence;
   const category = TASK_CATEGORIES[occurrence.category];
   const badge = statusBadges[status];
@@ -65,41 +65,40 @@ export function OccurrenceRow({
     </Text>
   );
 
-  const content =
-    isLargeText || isNarrow ? (
-      <Card style={styles.stackedCard}>
+  const content = isCompact ? (
+    <Card style={styles.stackedCard}>
+      <View style={styles.summary}>
+        <IconSquare icon={category.icon} />
+        <Text variant="bodyStrong" maxScale={1.6} style={styles.stackedTime}>
+          {time}
+        </Text>
+        <Badge {...badge} />
+      </View>
+      {texts}
+      {noteText}
+    </Card>
+  ) : (
+    <View style={styles.row}>
+      <View style={styles.time}>
+        <Text variant="bodyStrong">{digits}</Text>
+        {dayPeriod && (
+          <Text variant="captionStrong" color="textSecondary">
+            {dayPeriod}
+          </Text>
+        )}
+      </View>
+      <Card style={styles.card}>
         <View style={styles.summary}>
           <IconSquare icon={category.icon} />
-          <Text variant="bodyStrong" maxScale={1.6} style={styles.stackedTime}>
-            {time}
-          </Text>
-          <Badge {...badge} />
+          <View style={styles.wrappingLine}>
+            {texts}
+            <Badge {...badge} />
+          </View>
         </View>
-        {texts}
         {noteText}
       </Card>
-    ) : (
-      <View style={styles.row}>
-        <View style={styles.time}>
-          <Text variant="bodyStrong">{digits}</Text>
-          {dayPeriod && (
-            <Text variant="captionStrong" color="textSecondary">
-              {dayPeriod}
-            </Text>
-          )}
-        </View>
-        <Card style={styles.card}>
-          <View style={styles.summary}>
-            <IconSquare icon={category.icon} />
-            <View style={styles.wrappingLine}>
-              {texts}
-              <Badge {...badge} />
-            </View>
-          </View>
-          {noteText}
-        </Card>
-      </View>
-    );
+    </View>
+  );
 
   return onPress ? (
     <Touchable
@@ -116,9 +115,9 @@ export function OccurrenceRow({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale }) => ({
+const useStyles = createThemedStyles(({ colors, textScale }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  time: { minWidth: 46 * fontScale, alignItems: 'flex-end' },
+  time: { minWidth: 46 * textScale, alignItems: 'flex-end' },
   card: {
     flex: 1,
     minHeight: sizes.row,

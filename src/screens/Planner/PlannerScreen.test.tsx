@@ -26,7 +26,7 @@ async function renderPlanner(
     server,
     circles: [circle],
   });
-  await screen.findByText('Sunday, January 10');
+  await screen.findByText('Rose · Sunday, January 10');
   return result;
 }
 
@@ -88,7 +88,7 @@ test('moves to the next day at the midnight of the wearer', async () => {
   await setServerTime('2027-01-11T00:00:01-06:00');
 
   expect(await screen.findByText('0 of 1 done')).toBeVisible();
-  expect(screen.getByText('Monday, January 11')).toBeVisible();
+  expect(screen.getByText('Rose · Monday, January 11')).toBeVisible();
 });
 
 test('offline, the cached day is not shown as the next day', async () => {
@@ -101,7 +101,7 @@ test('offline, the cached day is not shown as the next day', async () => {
   expect(screen.queryByText('Medication')).toBeNull();
 });
 
-test('the date strip requests another day, and a button returns to today', async () => {
+test('the date strip requests another day', async () => {
   const { server } = await renderPlanner();
 
   await pressControl('Monday, January 11', 'radio');
@@ -109,8 +109,15 @@ test('the date strip requests another day, and a button returns to today', async
   expect(
     server.getRequests('get', '/circles/{id}/occurrences').at(-1)?.query,
   ).toEqual({ date: '2027-01-11' });
+});
+
+test('a button returns from another day to today', async () => {
+  await renderPlanner();
+  await pressControl('Monday, January 11', 'radio');
+  await screen.findByText('1 task planned');
 
   await pressControl('Back to today');
+
   expect(await screen.findByText('0 of 1 done')).toBeVisible();
 });
 

@@ -15,6 +15,7 @@ import { spacing } from '../../theme';
 import { formatFullDate } from '../../utils/calendarDate';
 import { getFirstName } from '../../utils/names';
 import { MAX_PLANNER_DATE, MIN_PLANNER_DATE } from '../../utils/planner';
+import { joinDetails } from '../../utils/text';
 import { DateStrip } from './DateStrip';
 import { DayContent } from './DayContent';
 import { OtherDayBar } from './OtherDayBar';
@@ -50,9 +51,10 @@ export function PlannerScreen() {
     <>
       <TitleHeader
         title="Planner"
-        subtitle={
-          clock && date ? formatFullDate(date, clock.today) : circle.name
-        }
+        subtitle={joinDetails(
+          getFirstName(circle.name),
+          clock && date && formatFullDate(date, clock.today),
+        )}
         trailing={
           <View style={styles.actions}>
             <IconButton

@@ -56,7 +56,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
       )}
       <RowGroup>
         <Row
-          leading={<Avatar name={user.name} size={48} />}
+          avatar={<Avatar name={user.name} size={48} />}
           title={user.name}
           subtitle={formatPhone(user.phone)}
           accessibilityLabel={`Edit profile, ${user.name}, ${formatPhone(user.phone)}`}

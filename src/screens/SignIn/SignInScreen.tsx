@@ -10,13 +10,13 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/types';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { emailSchema } from '../../utils/validation';
 import { CurrentPasswordField, EmailField } from '../Account/AccountFields';
 import { currentPasswordSchema } from '../Account/passwordSchemas';
-import { useFieldErrors } from '../Account/useFieldErrors';
 import { WaitingAlertNotice } from '../Account/WaitingAlertNotice';
 
 const signInSchema = z.object({
@@ -99,28 +99,25 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   );
 }
 
-const useStyles = createThemedStyles(({ isNarrow, isLargeText }) => {
-  const isCompact = isNarrow || isLargeText;
-  return {
-    brand: {
-      alignItems: 'center',
-      gap: spacing.md,
-      paddingTop: isCompact ? spacing.sm : spacing.xl * 2,
-      paddingBottom: isCompact ? 0 : spacing.xl,
-    },
-    tagline: { marginTop: -spacing.sm },
-    forgotPassword: {
-      alignSelf: 'flex-end',
-      marginVertical: -spacing.sm,
-      paddingHorizontal: 0,
-    },
-    signUp: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'center',
-      marginTop: isCompact ? 0 : spacing.sm,
-    },
-    link: { paddingHorizontal: spacing.xs },
-  };
-});
+const useStyles = createThemedStyles(({ isCompact }) => ({
+  brand: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: isCompact ? spacing.sm : spacing.xl * 2,
+    paddingBottom: isCompact ? 0 : spacing.xl,
+  },
+  tagline: { marginTop: -spacing.sm },
+  forgotPassword: {
+    alignSelf: 'flex-end',
+    marginVertical: -spacing.sm,
+    paddingHorizontal: 0,
+  },
+  signUp: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: isCompact ? 0 : spacing.sm,
+  },
+  link: { paddingHorizontal: spacing.xs },
+}));

@@ -8,6 +8,7 @@ import { PhoneField } from '../../components/PhoneField';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useSession } from '../../hooks/useSession';
 import { emailSchema, nameSchema, phoneSchema } from '../../utils/validation';
@@ -17,7 +18,6 @@ import {
   NewPasswordField,
 } from '../Account/AccountFields';
 import { newPasswordSchema } from '../Account/passwordSchemas';
-import { useFieldErrors } from '../Account/useFieldErrors';
 
 const signUpSchema = z.object({
   name: nameSchema,

@@ -12,6 +12,9 @@ type Category = Schemas['TaskCategory'];
 
 const CATEGORIES = Object.keys(TASK_CATEGORIES) as Category[];
 
+/** Above this text scale, "Medication" no longer fits a quarter of the row. */
+const MAX_ONE_ROW_SCALE = 1.1;
+
 interface CategoryPickerProps {
   value: Category;
   onChange: (value: Category) => void;
@@ -54,11 +57,11 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale, isNarrow }) => ({
+const useStyles = createThemedStyles(({ colors, textScale, isNarrow }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 1 },
   option: {
     flexGrow: 1,
-    flexBasis: isNarrow || fontScale > 1 ? '45%' : '20%',
+    flexBasis: isNarrow || textScale > MAX_ONE_ROW_SCALE ? '45%' : '20%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: isNarrow ? spacing.xs : spacing.md,

@@ -71,7 +71,7 @@ test('creates a task from every field and closes without a prompt', async () => 
   await fillField('Note (optional)', 'With the cane');
   await pressControl('Save');
 
-  expect(await screen.findByText('Task added')).toBeVisible();
+  expect(await screen.findByText('Task added.')).toBeVisible();
   expect(getCreatedBodies(server)).toEqual([
     {
       title: 'Short walk',
@@ -92,7 +92,7 @@ test('a task added from a later day is for that day, at the wearer’s next full
   await fillField('Title', 'Doctor');
   await pressControl('Save');
 
-  await screen.findByText('Task added');
+  await screen.findByText('Task added.');
   expect(getCreatedBodies(server)).toMatchObject([
     { repeat: 'none', date: '2027-01-20', time: '09:00', note: null },
   ]);
@@ -125,15 +125,24 @@ test('the text fields have a limit, a counter and a Done key', async () => {
   });
 });
 
-test('names a blank title and an empty choice of days, and sends nothing', async () => {
+test('refuses a blank title', async () => {
   const { server } = await renderEditor();
 
+  await pressControl('Save');
+
+  expect(await screen.findByText('Enter a title')).toBeVisible();
+  expect(getCreatedBodies(server)).toEqual([]);
+});
+
+test('refuses an empty choice of days', async () => {
+  const { server } = await renderEditor();
+
+  await fillField('Title', 'Morning pills');
   await pressControl('Chosen days', 'radio');
   await toggleWeekday('Sunday');
   await pressControl('Save');
 
-  expect(await screen.findByText('Enter a title')).toBeVisible();
-  expect(screen.getByText('Choose at least one day')).toBeVisible();
+  expect(await screen.findByText('Choose at least one day')).toBeVisible();
   expect(getCreatedBodies(server)).toEqual([]);
 });
 
@@ -143,7 +152,7 @@ test('an edit keeps the fields that were not changed', async () => {
   await fillField('Title', 'Morning pills');
   await pressControl('Save');
 
-  await screen.findByText('Task saved');
+  await screen.findByText('Task saved.');
   expect(server.getRequests('put', '/tasks/{id}')).toMatchObject([
     {
       url: '/tasks/task-medication',
@@ -193,7 +202,7 @@ test('deletes only after a confirmation', async () => {
   expect(server.getRequests('delete', '/tasks/{id}')).toHaveLength(0);
 
   await pressControl('Delete task');
-  expect(await screen.findByText('Task deleted')).toBeVisible();
+  expect(await screen.findByText('Task deleted.')).toBeVisible();
   expect(server.getRequests('delete', '/tasks/{id}')).toHaveLength(1);
 });
 

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, type ScrollView } from 'react-native';
@@ -11,9 +10,9 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
+import { useCloseEditor } from '../../components/useCloseEditor';
+import { useFieldErrors } from '../../components/useFieldErrors';
 import { useAction } from '../../hooks/useAction';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import {
   useDeleteTask,
@@ -22,7 +21,6 @@ import {
 } from '../../hooks/usePlanner';
 import type { Schemas } from '../../services/api/types';
 import { spacing } from '../../theme';
-import { markRefusedFields } from '../../utils/markRefusedFields';
 import { CategoryPicker } from './CategoryPicker';
 import { ScheduleFields } from './ScheduleFields';
 import {
@@ -49,8 +47,6 @@ export function TaskForm({
   visibleDate,
   isTodayFixed,
 }: TaskFormProps) {
-  const navigation = useNavigation();
-  const showToast = useToast();
   const runAction = useAction();
   const isOffline = useIsOffline();
   const saveTask = useSaveTask(circle.id, task?.id);
@@ -61,19 +57,13 @@ export function TaskForm({
   });
   const { control, formState } = form;
   const scrollRef = useRef<ScrollView>(null);
-  const allowLeave = useDiscardPrompt(formState.isDirty);
-
-  const closeEditor = (message: string) => {
-    showToast(message);
-    allowLeave();
-    navigation.goBack();
-  };
+  const formError = useFieldErrors(form, saveTask.error);
+  const closeEditor = useCloseEditor(formState.isDirty);
 
   // Callbacks of `mutate` do not run once the form is closed, so a late reply closes no other screen.
   const saveValues = (body: Schemas['TaskRequest']) =>
     saveTask.mutate(body, {
-      onSuccess: () => closeEditor(task ? 'Task saved' : 'Task added'),
-      onError: error => markRefusedFields(form, error),
+      onSuccess: () => closeEditor(task ? 'Task saved.' : 'Task added.'),
     });
 
   // An invalid title gets the focus. The other invalid fields are near the end and cannot get it.
@@ -86,7 +76,7 @@ export function TaskForm({
     runAction(
       () =>
         deleteTask.mutateAsync(id, {
-          onSuccess: () => closeEditor('Task deleted'),
+          onSuccess: () => closeEditor('Task deleted.'),
         }),
       {
         title: `Delete “${title}”?`,
@@ -120,7 +110,7 @@ export function TaskForm({
         <SubmitButton
           label="Save"
           isBusy={saveTask.isPending}
-          error={saveTask.error}
+          error={formError}
           onPress={submitForm}
         />
       }

@@ -20,9 +20,9 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
   const styles = useStyles();
-  const { isLargeText, isNarrow } = useTheme();
+
   // Seven targets of 44 points need two rows here, where initials would be ambiguous.
-  const isWrapped = isLargeText || isNarrow;
+  const { isCompact: isWrapped } = useTheme();
 
   const toggleWeekday = (weekday: number) =>
     onChange(

@@ -104,6 +104,21 @@ it('deletes the account of a user who does not accept', async () => {
   ]);
 });
 
+it('tells the only admin of a circle how to delete the account', async () => {
+  await renderTerms(
+    '1',
+    createServer().refuse('delete', '/me', 409, 'last_admin'),
+  );
+
+  await pressControl('Delete my account instead');
+  await fillField('Password', 'correct horse');
+  await pressControl('Delete my account');
+
+  expect(
+    await screen.findByText(/Accept the terms, make someone else an admin/),
+  ).toBeOnTheScreen();
+});
+
 it('offers no Accept for terms that did not load', async () => {
   await renderTerms(
     null,

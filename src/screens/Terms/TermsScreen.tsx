@@ -121,8 +121,8 @@ export function TermsScreen() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isNarrow, isLargeText }) => {
-  const padding = isNarrow || isLargeText ? spacing.lg : spacing.xl;
+const useStyles = createThemedStyles(({ colors, isCompact, isLargeText }) => {
+  const padding = isCompact ? spacing.lg : spacing.xl;
   return {
     screen: {
       flex: 1,

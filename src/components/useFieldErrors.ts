@@ -1,8 +1,18 @@
 import { useEffect } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { getErrorCode, type ApiErrorCode } from '../../services/api/ApiError';
-import { getErrorMessage } from '../../services/api/errorMessages';
-import { markRefusedFields } from '../../utils/markRefusedFields';
+import {
+  ApiError,
+  getErrorCode,
+  type ApiErrorCode,
+} from '../services/api/ApiError';
+import { getErrorMessage } from '../services/api/errorMessages';
+
+const REFUSED_FIELD_MESSAGE =
+  'Kinbell can’t accept this. Check it and try again.';
+
+function getRefusedFieldNames(error: unknown): string[] {
+  return error instanceof ApiError ? Object.keys(error.body.fields ?? {}) : [];
+}
 
 /**
  * Shows `error` at the field that `fieldsByCode` or the server names. Returns
@@ -23,8 +33,12 @@ export function useFieldErrors<Values extends FieldValues, Output>(
         { message: getErrorMessage(error) },
         { shouldFocus: true },
       );
-    } else {
-      markRefusedFields(form, error);
+      return;
+    }
+    for (const name of getRefusedFieldNames(error)) {
+      if (name in form.getValues()) {
+        form.setError(name as Path<Values>, { message: REFUSED_FIELD_MESSAGE });
+      }
     }
   }, [form, error, fieldName]);
 
