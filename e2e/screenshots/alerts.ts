@@ -235,11 +235,7 @@ test('a failed acknowledgement', async ({ openApp }) => {
   await getButton(page, 'Open alert').click();
   await getButton(page, 'I’m handling this').click();
   failRequests();
-  await captureWhenVisible(
-    page,
-    /^Something went wrong/,
-    'alert-answer-failed',
-  );
+  await captureWhenVisible(page, /^Not confirmed/, 'alert-answer-failed');
 });
 
 test('Home loading and error', async ({ openApp }) => {

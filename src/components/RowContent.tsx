@@ -13,6 +13,9 @@ import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
 
+/** The title beside an avatar is a name, which stops growing earlier so that it stays whole. */
+const NAME_MAX_SCALE = 1.7;
+
 export interface RowContentProps {
   title: string;
   titleColor?: ColorName;
@@ -52,7 +55,11 @@ export function RowContent({
       {icon && !isLargeText && <IconSquare icon={icon} tone={iconTone} />}
       <View style={styles.body}>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" color={titleColor}>
+          <Text
+            variant="bodyStrong"
+            color={titleColor}
+            maxScale={avatar ? NAME_MAX_SCALE : undefined}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (

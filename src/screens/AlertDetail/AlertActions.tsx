@@ -116,7 +116,7 @@ export function AlertActions({
           {acknowledgement.isError && !isOffline && (
             <Notice
               tone="danger"
-              message={describeActionError(acknowledgement.error)}
+              message={`Not confirmed. ${describeActionError(acknowledgement.error)}`}
             />
           )}
           <Button
@@ -136,7 +136,7 @@ export function AlertActions({
         <>
           {acknowledgeAllButton}
           <ButtonRow>
-            {isHandler ? (
+            {isHandler && (
               <Button
                 variant="secondary"
                 label="I need backup"
@@ -144,7 +144,8 @@ export function AlertActions({
                 isDisabled={isOffline}
                 onPress={requestBackup}
               />
-            ) : (
+            )}
+            {!isHandler && !alert.isHandlerGone && (
               <Button
                 label={ACKNOWLEDGE_LABEL}
                 isDisabled

@@ -98,7 +98,9 @@ describe('an open alert', () => {
 
     await userEvent.press(getButton('I’m handling this'));
 
-    expect(await screen.findByText(/^Too many/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Not confirmed\. Too many/),
+    ).toBeOnTheScreen();
     expect(getButton('I’m handling this')).toBeEnabled();
   });
 

@@ -19,7 +19,7 @@ export function NotificationsOffNotice({
       message={
         circle
           ? `You won’t hear ${getFirstName(circle.name)}’s ${circle.rights.alerts ? 'alerts' : 'updates'}.`
-          : 'You won’t hear alerts on this phone.'
+          : 'You won’t hear any alerts.'
       }
       action={{
         label: permission.canAskAgain ? 'Turn on' : 'Settings',

@@ -116,8 +116,13 @@ export function OccurrenceRow({
 }
 
 const useStyles = createThemedStyles(({ colors, textScale }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  time: { minWidth: 46 * textScale, alignItems: 'flex-end' },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  time: {
+    minWidth: 46 * textScale,
+    minHeight: sizes.row,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   card: {
     flex: 1,
     minHeight: sizes.row,
