@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
+	"maps"
 	"net/http"
 	"testing"
 
@@ -33,9 +34,7 @@ func (s *Server) Request(method, path string, body any, header http.Header) Resp
 	request, err := http.NewRequestWithContext(s.t.Context(), method, s.GetURL()+path, bytes.NewReader(data))
 	require.NoError(s.t, err)
 	request.Header.Set("Content-Type", "application/json")
-	for name, values := range header {
-		request.Header[name] = values
-	}
+	maps.Copy(request.Header, header)
 	response, err := s.http.Client().Do(request)
 	require.NoError(s.t, err)
 	defer func() { require.NoError(s.t, response.Body.Close()) }()
