@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"slices"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -80,14 +81,17 @@ func (tx *Tx) QueryRow(ctx context.Context, sql string, arguments ...any) pgx.Ro
 
 // send sends the queued statements and then sql, and returns the results positioned at those of sql.
 func (tx *Tx) send(ctx context.Context, sql string, arguments []any) pgx.BatchResults {
-	batch := tx.queued
-	tx.queued = &pgx.Batch{}
+	batch := &pgx.Batch{QueuedQueries: slices.Clone(tx.queued.QueuedQueries)}
 	batch.Queue(sql, arguments...)
 	results := tx.conn.SendBatch(ctx, batch)
-	for range batch.Len() - 1 {
-		// results keeps the first error and returns it for each later statement.
-		_, _ = results.Exec()
+	for range tx.queued.Len() {
+		// results returns this error again for sql. The queue is kept, because an encoding error
+		// sends nothing, and no later statement may run without BEGIN.
+		if _, err := results.Exec(); err != nil {
+			return results
+		}
 	}
+	tx.queued = &pgx.Batch{}
 	return results
 }
 

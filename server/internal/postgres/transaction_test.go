@@ -101,3 +101,17 @@ func TestTransact_FailsIfAFailedStatementWasIgnored(t *testing.T) {
 
 	require.Error(t, err)
 }
+
+func TestTransact_StaysATransactionAfterAnEncodingError(t *testing.T) {
+	db := openTestDB(t)
+
+	err := db.Transact(t.Context(), func(tx *postgres.Tx) error {
+		_, encodingErr := tx.Exec(t.Context(), insertNumber, struct{}{})
+		_, err := tx.Exec(t.Context(), insertNumber, 1)
+		require.NoError(t, err)
+		return encodingErr
+	})
+
+	require.Error(t, err)
+	require.Zero(t, countNumbers(t, db))
+}

@@ -79,7 +79,7 @@
                 <option value="wifi" {{if eq .Source "wifi"}}selected{{end}}>Wi-Fi</option>
               </select>
             </label>
-            <button class="primary">Send location</button>
+            <button class="primary">Send fix</button>
           </form>
           {{- end}}
           <form class="fields" method="post" action="{{$base}}/text" data-success="Message sent" data-reset>
