@@ -1,6 +1,9 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own cleanup yields first, which lets a list's timer update it outside `act`.
+afterEach(cleanupAsync);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
