@@ -266,3 +266,16 @@ test('Alert detail loading and error', async ({ openApp }) => {
   await getButton(page, 'Open alert').click();
   await captureLoadingAndError(page, 'alert', failRequests);
 });
+
+test('a render error', async ({ openApp }) => {
+  const circle = await createTestCircle();
+  const page = await openApp({
+    user: circle.admin,
+    prepare: newPage =>
+      newPage.route('**/circles/*/summary', async route => {
+        const summary = await (await route.fetch()).json();
+        await route.fulfill({ json: { ...summary, members: [null] } });
+      }),
+  });
+  await captureWhenVisible(page, 'Restart Kinbell', 'recovery');
+});

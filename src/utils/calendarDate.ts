@@ -43,12 +43,23 @@ export function formatCalendarDate(date: string, pattern: string): string {
   return format(parseCalendarDate(date), pattern);
 }
 
+function hasSameYear(date: string, otherDate: string): boolean {
+  return date.slice(0, 4) === otherDate.slice(0, 4);
+}
+
 /** Returns "Sunday, January 10", with the year when it is not that of `today`. */
 export function formatFullDate(date: string, today: string): string {
-  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
   return formatCalendarDate(
     date,
-    isSameYear ? 'EEEE, MMMM d' : 'EEE, MMM d, yyyy',
+    hasSameYear(date, today) ? 'EEEE, MMMM d' : 'EEE, MMM d, yyyy',
+  );
+}
+
+/** Returns "Jan 10", with the year when it is not that of `today`. */
+export function formatShortDate(date: string, today: string): string {
+  return formatCalendarDate(
+    date,
+    hasSameYear(date, today) ? 'MMM d' : 'MMM d, yyyy',
   );
 }
 

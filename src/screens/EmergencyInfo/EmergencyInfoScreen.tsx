@@ -135,14 +135,14 @@ function EmergencyInfo({ circle }: { circle: Schemas['Circle'] }) {
               </RowGroup>
               <RowGroup label="Health">
                 <InfoEntry
-                  icon="cake-variant-outline"
-                  label="Year of birth"
-                  value={String(circle.birthYear)}
-                />
-                <InfoEntry
                   icon="heart-pulse"
                   label="Conditions"
                   value={info.conditions}
+                />
+                <InfoEntry
+                  icon="alert-octagon-outline"
+                  label="Allergies"
+                  value={info.allergies}
                 />
                 <InfoEntry
                   icon="pill"
@@ -150,9 +150,9 @@ function EmergencyInfo({ circle }: { circle: Schemas['Circle'] }) {
                   value={info.medicines}
                 />
                 <InfoEntry
-                  icon="alert-octagon-outline"
-                  label="Allergies"
-                  value={info.allergies}
+                  icon="cake-variant-outline"
+                  label="Year of birth"
+                  value={String(circle.birthYear)}
                 />
               </RowGroup>
             </>

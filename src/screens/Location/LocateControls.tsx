@@ -73,7 +73,7 @@ export function LocateControls({
   const isOffline = useIsOffline();
   const blockedReason = !circle.hasWatch
     ? 'No watch is paired, so this position can’t be updated.'
-    : isOffline && 'You can’t locate the watch while offline.';
+    : isOffline && 'Reconnect to locate.';
   const icon = cooldownSec > 0 ? 'timer-sand' : 'refresh';
 
   return (

@@ -26,7 +26,7 @@ async function renderPlanner(
     server,
     circles: [circle],
   });
-  await screen.findByText('Rose · Sunday, January 10');
+  await screen.findByText('Rose · Jan 10');
   return result;
 }
 
@@ -88,7 +88,7 @@ test('moves to the next day at the midnight of the wearer', async () => {
   await setServerTime('2027-01-11T00:00:01-06:00');
 
   expect(await screen.findByText('0 of 1 done')).toBeVisible();
-  expect(screen.getByText('Rose · Monday, January 11')).toBeVisible();
+  expect(screen.getByText('Rose · Jan 11')).toBeVisible();
 });
 
 test('offline, the cached day is not shown as the next day', async () => {

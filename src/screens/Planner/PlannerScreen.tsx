@@ -12,7 +12,7 @@ import { useSelectedCircle } from '../../contexts/SelectedCircleContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePlannerDay } from '../../hooks/usePlanner';
 import { spacing } from '../../theme';
-import { formatFullDate } from '../../utils/calendarDate';
+import { formatShortDate } from '../../utils/calendarDate';
 import { getFirstName } from '../../utils/names';
 import { MAX_PLANNER_DATE, MIN_PLANNER_DATE } from '../../utils/planner';
 import { joinDetails } from '../../utils/text';
@@ -53,7 +53,7 @@ export function PlannerScreen() {
         title="Planner"
         subtitle={joinDetails(
           getFirstName(circle.name),
-          clock && date && formatFullDate(date, clock.today),
+          clock && date && formatShortDate(date, clock.today),
         )}
         trailing={
           <View style={styles.actions}>

@@ -26,7 +26,7 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
         icon="restart-alert"
         tone="warning"
         title="Something went wrong"
-        message="Kinbell couldn’t show this screen. Alert notifications still reach this phone."
+        message="Kinbell couldn’t show this screen. That doesn’t affect alert notifications."
         action={{
           label: 'Restart Kinbell',
           icon: 'restart',
