@@ -85,7 +85,7 @@ func (tx *Tx) send(ctx context.Context, sql string, arguments []any) pgx.BatchRe
 	batch.Queue(sql, arguments...)
 	results := tx.conn.SendBatch(ctx, batch)
 	for range tx.queued.Len() {
-		// results returns this error again for sql. The queue is kept, because an encoding error
+		// results returns this error again for sql. The queue is kept, because a failure to prepare
 		// sends nothing, and no later statement may run without BEGIN.
 		if _, err := results.Exec(); err != nil {
 			return results

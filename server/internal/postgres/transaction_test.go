@@ -102,14 +102,14 @@ func TestTransact_FailsIfAFailedStatementWasIgnored(t *testing.T) {
 	require.Error(t, err)
 }
 
-func TestTransact_StaysATransactionAfterAnEncodingError(t *testing.T) {
+func TestTransact_StaysATransactionAfterAPrepareError(t *testing.T) {
 	db := openTestDB(t)
 
 	err := db.Transact(t.Context(), func(tx *postgres.Tx) error {
-		_, encodingErr := tx.Exec(t.Context(), insertNumber, struct{}{})
+		_, prepareErr := tx.Exec(t.Context(), "SELECT FROM missing_table")
 		_, err := tx.Exec(t.Context(), insertNumber, 1)
 		require.NoError(t, err)
-		return encodingErr
+		return prepareErr
 	})
 
 	require.Error(t, err)
