@@ -216,6 +216,16 @@ func TestTimeline_ListsEveryStepInOrder(t *testing.T) {
 	}, circle.listTimelineTexts(alertPath))
 }
 
+func TestTimeline_DoesNotSayThatADepartedHandlerIsHandlingIt(t *testing.T) {
+	circle := createTestCircle(t)
+	alertPath := circle.PostSOSRecord()
+	circle.daniel.Post(alertPath+"/ack", nil).RequireSuccess()
+
+	circle.SetRights(circle.daniel, apptest.JSON{"alerts": false})
+
+	require.Contains(t, circle.listTimelineTexts(alertPath), "Daniel answered the alert")
+}
+
 func TestTimeline_ShowsADeletedAccountAsFormerMember(t *testing.T) {
 	circle := createTestCircle(t)
 	alertPath := circle.PostSOSRecord()

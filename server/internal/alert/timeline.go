@@ -93,7 +93,7 @@ func buildTimeline(row alertdb.NamedAlert, memberEvents []alertdb.ListEventsRow,
 }
 
 func describeAcknowledgement(summary api.AlertSummary) string {
-	if summary.Status == api.AlertStatusResolved {
+	if summary.Status == api.AlertStatusResolved || summary.IsHandlerGone {
 		return formatFirstName(summary.Handler) + " answered the alert"
 	}
 	return formatFirstName(summary.Handler) + " is handling this"

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"errors"
-	"slices"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -81,7 +80,11 @@ func (tx *Tx) QueryRow(ctx context.Context, sql string, arguments ...any) pgx.Ro
 
 // send sends the queued statements and then sql, and returns the results positioned at those of sql.
 func (tx *Tx) send(ctx context.Context, sql string, arguments []any) pgx.BatchResults {
-	batch := &pgx.Batch{QueuedQueries: slices.Clone(tx.queued.QueuedQueries)}
+	// pgx changes the queries of a batch that it sends, so the queue is copied.
+	batch := &pgx.Batch{}
+	for _, query := range tx.queued.QueuedQueries {
+		batch.Queue(query.SQL, query.Arguments...)
+	}
 	batch.Queue(sql, arguments...)
 	results := tx.conn.SendBatch(ctx, batch)
 	for range tx.queued.Len() {
