@@ -30,20 +30,31 @@ UPDATE alerts SET fix_lat = @lat::float8, fix_lng = @lng::float8, fix_taken_at =
 WHERE alerts.id = @id;
 
 -- name: AttachNearestFixes :exec
-WITH nearest AS (
-    SELECT candidate.id AS alert_id, fix.*
+WITH candidates AS (
+    SELECT DISTINCT nearby.id, changed.wearer_id, nearby.pressed_at
     FROM (SELECT unnest(@wearer_ids::uuid[]) AS wearer_id, unnest(@times::timestamptz[]) AS at) AS changed
     CROSS JOIN LATERAL (
         SELECT id, pressed_at FROM alerts
         WHERE alerts.wearer_id = changed.wearer_id
           AND pressed_at BETWEEN changed.at - interval '5 minutes' AND changed.at + interval '5 minutes'
         OFFSET 0
-    ) AS candidate
-    CROSS JOIN LATERAL (
-        SELECT lat, lng, accuracy_m, source, taken_at FROM location_fixes
-        WHERE location_fixes.wearer_id = changed.wearer_id
-          AND taken_at BETWEEN candidate.pressed_at - interval '5 minutes' AND candidate.pressed_at + interval '5 minutes'
-        ORDER BY abs(date_part('epoch', taken_at - candidate.pressed_at)), taken_at LIMIT 1
+    ) AS nearby
+), nearest AS (
+    -- Only the two fixes next to the press are read, however many the watch has sent.
+    SELECT candidates.id AS alert_id, fix.*
+    FROM candidates CROSS JOIN LATERAL (
+        SELECT * FROM (
+            (SELECT lat, lng, accuracy_m, source, taken_at FROM location_fixes
+             WHERE location_fixes.wearer_id = candidates.wearer_id
+               AND taken_at BETWEEN candidates.pressed_at - interval '5 minutes' AND candidates.pressed_at
+             ORDER BY taken_at DESC LIMIT 1)
+            UNION ALL
+            (SELECT lat, lng, accuracy_m, source, taken_at FROM location_fixes
+             WHERE location_fixes.wearer_id = candidates.wearer_id
+               AND taken_at BETWEEN candidates.pressed_at AND candidates.pressed_at + interval '5 minutes'
+             ORDER BY taken_at LIMIT 1)
+        ) AS neighbors
+        ORDER BY abs(date_part('epoch', neighbors.taken_at - candidates.pressed_at)), neighbors.taken_at LIMIT 1
     ) AS fix
 )
 UPDATE alerts
