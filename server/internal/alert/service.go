@@ -46,14 +46,14 @@ func NewService(dependencies infra.Dependencies) *Service {
 	return s
 }
 
-// ListJobs returns the escalation and retention jobs.
+// ListJobs returns retention before escalation, so a run of all jobs sends nothing about an expired alert.
 func (s *Service) ListJobs() []schedule.Job {
 	return []schedule.Job{
-		{Name: "alert escalation", Interval: time.Second, Run: s.escalateDueAlerts},
 		schedule.NewRetentionJob("alert retention", func(ctx context.Context, batchSize int) (int64, error) {
 			before := s.Clock.Now().AddDate(-retentionYears, 0, 0)
 			return alertdb.New(s.DB).DeleteOldAlerts(ctx, alertdb.DeleteOldAlertsParams{Before: before, BatchSize: batchSize})
 		}),
+		{Name: "alert escalation", Interval: time.Second, Run: s.escalateDueAlerts},
 	}
 }
 
