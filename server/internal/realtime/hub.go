@@ -87,6 +87,8 @@ func (h *Hub) IsListening() bool {
 // no event falls between the refetch of the client and its first frame. Then call Serve or Close.
 func (h *Hub) Register(ctx context.Context, principal access.Principal) (*Socket, error) {
 	socket := &Socket{hub: h, userID: principal.UserID, isWriting: true}
+	// Queued before any event can be, so it is always the first frame.
+	socket.sendHeartbeatFrame()
 	if !h.addSocket(socket) {
 		return nil, apperror.New(api.ErrorCodeUnavailable, "the event listener is reconnecting")
 	}

@@ -52,7 +52,7 @@ func (s *Socket) Serve(conn *websocket.Conn, handleRequest RequestFunc) {
 		return
 	}
 	s.conn = conn
-	s.heartbeat = time.AfterFunc(0, s.sendHeartbeat)
+	s.heartbeat = time.AfterFunc(heartbeatInterval, s.sendHeartbeat)
 	go s.writeQueuedFrames()
 	go s.readFrames(handleRequest)
 }
@@ -94,7 +94,7 @@ func (s *Socket) readFrames(handleRequest RequestFunc) {
 
 // sendHeartbeat sends a frame for the client, whose JavaScript cannot see pings, and a ping for the server.
 func (s *Socket) sendHeartbeat() {
-	s.sendFrame(frame{Type: api.ServerFrameTypeConnectionHeartbeat, Payload: api.Heartbeat{ServerTime: s.hub.clock.Now()}})
+	s.sendHeartbeatFrame()
 	if err := s.conn.WriteControl(websocket.PingMessage, nil, time.Now().Add(writeTimeout)); err != nil {
 		s.Close()
 		return
@@ -104,6 +104,10 @@ func (s *Socket) sendHeartbeat() {
 	if !s.isClosed {
 		s.heartbeat.Reset(heartbeatInterval)
 	}
+}
+
+func (s *Socket) sendHeartbeatFrame() {
+	s.sendFrame(frame{Type: api.ServerFrameTypeConnectionHeartbeat, Payload: api.Heartbeat{ServerTime: s.hub.clock.Now()}})
 }
 
 func (s *Socket) sendFrame(outgoing frame) {
